@@ -1,0 +1,71 @@
+from datetime import timedelta
+from pathlib import Path
+
+from flask_jwt_extended import JWTManager
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_openapi3.models.info import Info
+from flask_openapi3.openapi import OpenAPI
+from sqlalchemy import make_url
+
+from candeia.blueprints import register_blueprints
+from candeia.config import Settings
+from candeia.database import db
+from candeia.errors import (
+    ErrorResponse,
+    build_error_response,
+    convert_validation_error,
+    register_error_handlers,
+)
+from candeia.jobs import create_celery
+from candeia.rate_limits import limiter
+from candeia.services import Services
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# A full sync batch: 200 records of 5,000 characters, each up to 6 bytes as a JSON escape.
+MAX_REQUEST_BYTES = 8 * 1024 * 1024
+
+
+def create_api() -> OpenAPI:
+    """Build the routes alone, which is all that the OpenAPI document needs."""
+    app = OpenAPI(
+        "candeia",
+        info=Info(title="Candeia API", version="1.0.0"),
+        security_schemes={"bearer": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=lambda error: build_error_response(
+            convert_validation_error(error)
+        ),
+        doc_ui=False,
+    )
+    register_blueprints(app)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> OpenAPI:
+    app = create_api()
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": 10,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+        JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
+        JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=180),
+        RATELIMIT_STORAGE_URI=services.rate_limit_storage_url,
+    )
+    app.extensions["settings"] = settings
+    app.extensions["services"] = services
+    app.extensions["celery"] = create_celery(app, services.celery_config)
+    db.init_app(app)
+    limiter.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    Mail(app)
+    register_error_handlers(app)
+    return app

@@ -1,0 +1,48 @@
+from flask_openapi3.openapi import OpenAPI
+
+from candeia import health
+from candeia.accounts import commands as account_commands
+from candeia.accounts import reset_page
+from candeia.accounts import routes as accounts
+from candeia.achievements import routes as achievements
+from candeia.assistant import routes as assistant
+from candeia.children import routes as children
+from candeia.community import routes as community
+from candeia.library import commands as library_commands
+from candeia.library import routes as library
+from candeia.media import routes as media
+from candeia.messaging import routes as messaging
+from candeia.moderation import routes as moderation
+from candeia.notifications import routes as notifications
+from candeia.plans import routes as plans
+from candeia.records import routes as records
+from candeia.regions import routes as regions
+from candeia.sync import commands as sync_commands
+from candeia.sync import routes as sync
+
+API_MODULES = (
+    accounts,
+    achievements,
+    assistant,
+    children,
+    community,
+    health,
+    library,
+    media,
+    messaging,
+    moderation,
+    notifications,
+    plans,
+    records,
+    regions,
+    sync,
+)
+
+
+def register_blueprints(app: OpenAPI) -> None:
+    for module in API_MODULES:
+        app.register_api(module.blueprint.flask_blueprint)
+    app.register_blueprint(reset_page.blueprint)
+    app.cli.add_command(account_commands.staff_group)
+    app.cli.add_command(library_commands.library_group)
+    app.cli.add_command(sync_commands.sync_group)

@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+library_group = AppGroup("library", help="Manage the publisher's library.")

@@ -1,0 +1,35 @@
+from flask import Response, request, send_file
+
+from candeia.accounts.access import get_current_user
+from candeia.errors import NotFoundError
+from candeia.media import service
+from candeia.media.schemas import MediaPath, MediaQuery, MediaUpload, UploadedMedia
+from candeia.media.storage import get_photo_file
+from candeia.media.visibility import can_view_photo
+from candeia.routing import ApiBlueprint
+
+MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+blueprint = ApiBlueprint("media")
+
+
+@blueprint.flask_blueprint.before_request
+def check_declared_size() -> None:
+    """Refuse an oversized upload from its Content-Length, before the body is read."""
+    service.check_upload_size((request.content_length or 0) - MAX_MULTIPART_OVERHEAD_BYTES)
+
+
+@blueprint.post("/media", status=201)
+def upload_media(form: MediaUpload) -> UploadedMedia:
+    return UploadedMedia(path=service.store_photo(get_current_user().id, form.file.stream))
+
+
+@blueprint.get("/media/<path>")
+def get_media(path: MediaPath, query: MediaQuery) -> Response:
+    file = get_photo_file(path.path, query.size)
+    if not can_view_photo(get_current_user(), path.path) or not file.is_file():
+        raise NotFoundError("media", path.path)
+    response = send_file(file, mimetype="image/jpeg")
+    response.headers["Cache-Control"] = "private, max-age=86400"
+    response.vary.add("Authorization")
+    return response

@@ -1,0 +1,3 @@
+from candeia.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("messaging")
