@@ -1,0 +1,45 @@
+import { achievements } from './achievements';
+import { assistant, assistantErrors } from './assistant';
+import { auth } from './auth';
+import { children } from './children';
+import { common, dateRanges, photos, regions, stages, subjects, tabs } from './common';
+import { community, communityErrors } from './community';
+import { commonErrors } from './errors';
+import { library, libraryErrors } from './library';
+import { messages, messagesErrors } from './messages';
+import { notifications } from './notifications';
+import { pdfExport, pdfExportErrors } from './pdfExport';
+import { plan, planErrors } from './plan';
+import { records } from './records';
+import { sync } from './sync';
+
+export const en = {
+  achievements,
+  assistant,
+  auth,
+  children,
+  common,
+  community,
+  dateRanges,
+  library,
+  messages,
+  notifications,
+  pdfExport,
+  photos,
+  plan,
+  records,
+  regions,
+  stages,
+  subjects,
+  sync,
+  tabs,
+  errors: {
+    ...commonErrors,
+    ...assistantErrors,
+    ...communityErrors,
+    ...libraryErrors,
+    ...messagesErrors,
+    ...pdfExportErrors,
+    ...planErrors,
+  },
+};

@@ -1,0 +1,3 @@
+export const pdfExport = {};
+
+export const pdfExportErrors = {};

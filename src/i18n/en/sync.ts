@@ -1,0 +1,45 @@
+export const sync = {
+  title: 'Changes to review',
+  pending: 'Waiting to sync',
+  failed: 'Not synced',
+  review: 'Review',
+  offline: 'Changes are saved on this phone',
+  offlinePending_one: '{{count}} change will sync when you reconnect',
+  offlinePending_other: '{{count}} changes will sync when you reconnect',
+  retrying_one: '{{count}} change is saved on this phone. We will keep trying to sync it.',
+  retrying_other: '{{count}} changes are saved on this phone. We will keep trying to sync them.',
+  needsAttention_one: '{{count}} change needs your attention',
+  needsAttention_other: '{{count}} changes need your attention',
+  empty: { title: 'Nothing to review', message: 'No change needs your attention.' },
+  collections: {
+    children: 'Child',
+    units: 'Unit',
+    lessons: 'Lesson',
+    planItems: 'Planned item',
+    records: 'Record',
+    nonSchoolPeriods: 'Days off',
+  },
+  causes: {
+    childDeleted:
+      'It belongs to a child who was deleted on another phone. Your text is still here.',
+    deleted: 'It was deleted on another phone before this change arrived.',
+    photo: 'Its photo could not be sent. Replace or remove the photo.',
+    invalid: 'Something in it was not accepted.',
+    other: 'It was not accepted when we sent it.',
+  },
+  fixes: {
+    childDeleted: 'Choose a child',
+    deleted: 'Save as new',
+    photo: 'Fix the photo',
+    invalid: 'Fix',
+    other: 'Fix',
+  },
+  discard: {
+    action: 'Discard',
+    title: 'Discard the change to “{{name}}”?',
+    message: 'This change exists only on this phone, and will be lost.',
+    dependantsMessage_one: 'It will be lost, with {{count}} change that depends on it: {{names}}.',
+    dependantsMessage_other:
+      'It will be lost, with {{count}} changes that depend on it, including: {{names}}.',
+  },
+};

@@ -1,0 +1,3 @@
+import type * as english from '../en/achievements';
+
+export const achievements: typeof english.achievements = {};

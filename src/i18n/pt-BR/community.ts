@@ -1,0 +1,5 @@
+import type * as english from '../en/community';
+
+export const community: typeof english.community = {};
+
+export const communityErrors: typeof english.communityErrors = {};

@@ -1,0 +1,47 @@
+import type * as english from '../en/records';
+
+export const records: typeof english.records = {
+  new: 'Novo registro',
+  edit: 'Editar registro',
+  detailTitle: 'Registro',
+  search: 'Buscar registros',
+  schoolYear: 'Ano letivo {{year}}',
+  deleted: 'Registro excluído',
+  saved_one: 'Registro salvo',
+  saved_other: '{{count}} registros salvos',
+  count_zero: 'Nenhum registro',
+  count_one: '{{count}} registro',
+  count_other: '{{count}} registros',
+  summary: {
+    records_zero: 'registros',
+    records_one: 'registro',
+    records_other: 'registros',
+    taughtDays_zero: 'dias de aula',
+    taughtDays_one: 'dia de aula',
+    taughtDays_other: 'dias de aula',
+    streak_zero: 'dias seguidos',
+    streak_one: 'dia seguido',
+    streak_other: 'dias seguidos',
+  },
+  filters: { allChildren: 'Todas as crianças', allSubjects: 'Todas as matérias' },
+  empty: {
+    title: 'Seu ano começa aqui',
+    message: 'Uma frase e uma foto por dia viram um registro que dá orgulho de mostrar.',
+  },
+  form: {
+    child: 'Criança',
+    date: 'Data',
+    subject: 'Matéria',
+    title: 'Título',
+    titlePlaceholder: 'O dia em poucas palavras',
+    body: 'O que aconteceu',
+    bodyPlaceholder: 'O que vocês fizeram, e o que você notou?',
+    save: 'Salvar registro',
+    restored: 'Guardamos o que você estava escrevendo.',
+  },
+  delete: {
+    action: 'Excluir registro',
+    title: 'Excluir este registro?',
+    message: '“{{title}}” será excluído de todos os seus aparelhos.',
+  },
+};

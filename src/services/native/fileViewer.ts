@@ -1,0 +1,3 @@
+import type { FileViewer } from '../fileViewer';
+
+export const fileViewer: FileViewer = {};

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Paths } from 'expo-file-system';
+import type { Services } from '../types';
+import { createConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { createFileStorage } from './fileStorage';
+import { fileViewer } from './fileViewer';
+import { OptionPicker } from './OptionPicker';
+import { photoPicker } from './photoPicker';
+import { printer } from './printer';
+import { createRealtimeServices } from './realtime';
+import { createSnapshotStorage } from './snapshotStorage';
+import { tokenStorage } from './tokenStorage';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    tokenStorage,
+    keyValueStorage: AsyncStorage,
+    snapshotStorage: createSnapshotStorage(),
+    documentFiles: createFileStorage(Paths.document),
+    cacheFiles: createFileStorage(Paths.cache),
+    connectivity: createConnectivity(apiUrl),
+    photoPicker,
+    printer,
+    fileViewer,
+    ...createRealtimeServices(apiUrl),
+    DatePicker,
+    OptionPicker,
+  };
+}

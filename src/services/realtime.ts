@@ -1,0 +1,3 @@
+export interface RealtimeServices {
+  push: object;
+}
