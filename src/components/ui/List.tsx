@@ -1,0 +1,64 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../config/layout';
+import { useAction } from '../../hooks/useAction';
+import { useTheme } from '../../hooks/useTheme';
+
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'onEndReached' | 'extraData'
+> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown under `header` when there are no items. */
+  empty?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  bottomPadding?: number;
+}
+
+/** A virtualised list with the gutter, gaps between items, and pull to refresh. */
+export function List<Item>(props: ListProps<Item>) {
+  const { items, getKey, renderItem, header, footer, empty, onRefresh, bottomPadding, ...rest } =
+    props;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [refresh, isRefreshing] = useAction(async () => onRefresh?.());
+
+  return (
+    <FlashList
+      {...rest}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
+      ListFooterComponent={<>{footer}</>}
+      ListEmptyComponent={<>{empty}</>}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        )
+      }
+      // On by default, which would keep an item that is added at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: bottomPadding ?? insets.bottom + spacing.smallGap,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { gap: spacing.gap, paddingBottom: spacing.gap } });

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../../config/layout';
+import { createStyles } from '../../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/** A bottom sheet. It covers toasts, so show a failure inside it or close it first. */
+export function Sheet({ isOpen, title, onClose, children }: SheetProps & { children: ReactNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Overlay label={title} alignment="flex-end" onClose={onClose}>
+      <View style={[styles.sheet, { marginTop: insets.top + spacing.gutter }]}>
+        <Row style={styles.header}>
+          <Column fills>
+            <Text role="heading" variant="stackTitle" numberOfLines={2}>
+              {title}
+            </Text>
+          </Column>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.gutter },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  header: { paddingLeft: 20, paddingRight: spacing.gutter - 2, paddingVertical: spacing.gap },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
+}));
