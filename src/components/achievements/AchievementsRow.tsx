@@ -1,0 +1,3 @@
+export function AchievementsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StartDraftButton() {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Child } from '../../generated/api';
+import { Chip, ChipRow } from '../ui/Chip';
+import { FieldError } from '../ui/Field';
+import { Column } from '../ui/Stack';
+import { ChildAvatar } from './ChildAvatar';
+
+interface ChildSelectorProps {
+  options: Child[];
+  selectedIds: string[];
+  allowsMultiple?: boolean;
+  errorCode?: string;
+  onChange: (childIds: string[]) => void;
+}
+
+export function ChildSelector(props: ChildSelectorProps) {
+  const { options, selectedIds, allowsMultiple, errorCode, onChange } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function toggleChild(childId: string) {
+    if (!allowsMultiple) onChange([childId]);
+    else if (selectedIds.includes(childId)) onChange(selectedIds.filter((id) => id !== childId));
+    else onChange([...selectedIds, childId]);
+  }
+
+  return (
+    <Column gap={8}>
+      <ChipRow>
+        {options.map((child) => (
+          <Chip
+            key={child.id}
+            role={allowsMultiple ? 'checkbox' : 'radio'}
+            label={child.name}
+            leading={<ChildAvatar child={child} />}
+            isSelected={selectedIds.includes(child.id)}
+            onPress={() => toggleChild(child.id)}
+          />
+        ))}
+        {options.length === 0 && (
+          <Chip
+            icon="add"
+            label={t('children.add')}
+            onPress={() => navigation.navigate('ChildEditor', {})}
+          />
+        )}
+      </ChipRow>
+      <FieldError code={errorCode} />
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useRuntime } from '../hooks/useRuntime';
+import { useAppSelector } from '../hooks/useStore';
+import { useTheme } from '../hooks/useTheme';
+import { selectAccountPhase } from '../store/accountPhase';
+import { gateScreens } from './areas/auth';
+import { communityScreens } from './areas/community';
+import { libraryScreens } from './areas/library';
+import { planScreens } from './areas/plan';
+import { recordScreens } from './areas/records';
+import { MemberEffects, SessionEffects } from './effects';
+import { HomeTabs } from './HomeTabs';
+import { Stack } from './Stack';
+
+const memberScreens = (
+  <>
+    <Stack.Screen name="Home" component={HomeTabs} />
+    {recordScreens}
+    {planScreens}
+    {libraryScreens}
+    {communityScreens}
+  </>
+);
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const { session } = useRuntime();
+  const phase = useAppSelector((state) => (session ? selectAccountPhase(state) : 'signedOut'));
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background, primary: colors.primary },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {phase === 'home' ? memberScreens : gateScreens[phase]}
+      </Stack.Navigator>
+      {session && <SessionEffects />}
+      {phase === 'home' && <MemberEffects />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { sizes } from '../config/layout';
+import { createStyles } from '../hooks/useTheme';
+import type { TabParamList } from './types';
+
+const TAB_ICONS = {
+  Community: 'people',
+  Record: 'journal',
+  Plan: 'calendar',
+  Library: 'library',
+  More: 'grid',
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'secondaryText';
+        const icon = TAB_ICONS[name];
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={t(`tabs.${name}`)}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+            <Text
+              variant="tab"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '16%',
+    minHeight: sizes.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));

@@ -1,0 +1,30 @@
+import { AccountLoadingScreen } from '../../screens/auth/AccountLoadingScreen';
+import { OnboardingScreen } from '../../screens/auth/OnboardingScreen';
+import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
+import { PlanInactiveScreen } from '../../screens/auth/PlanInactiveScreen';
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { SignUpScreen } from '../../screens/auth/SignUpScreen';
+import { Stack } from '../Stack';
+
+export type AuthParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+  AccountLoading: undefined;
+  PlanInactive: undefined;
+  Onboarding: undefined;
+};
+
+/** The only screens that exist in each phase before Home. */
+export const gateScreens = {
+  signedOut: (
+    <>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+    </>
+  ),
+  loading: <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />,
+  planInactive: <Stack.Screen name="PlanInactive" component={PlanInactiveScreen} />,
+  onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
+};

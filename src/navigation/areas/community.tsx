@@ -1,0 +1,3 @@
+export type CommunityParamList = Record<never, never>;
+
+export const communityScreens = <></>;

@@ -1,0 +1,3 @@
+export type LibraryParamList = { LibraryLesson: { libraryItemId: string } };
+
+export const libraryScreens = <></>;

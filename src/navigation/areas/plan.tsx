@@ -1,0 +1,3 @@
+export type PlanParamList = { ScheduleUnit: { unitId: string } };
+
+export const planScreens = <></>;

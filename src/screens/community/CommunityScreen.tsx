@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../components/TabHeader';
+import { Screen } from '../../components/ui/Screen';
+
+export function CommunityScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('tabs.Community')} />}>{null}</Screen>;
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { ChildAvatar } from '../../components/children/ChildAvatar';
+import { ShareRecordButton } from '../../components/community/ShareRecordButton';
+import { ExpandablePhoto } from '../../components/photos/Photo';
+import { SubjectTag } from '../../components/subjects';
+import { FailedChangeCard } from '../../components/sync/FailedChangeCard';
+import { SyncStatusTag } from '../../components/sync/SyncStatusTag';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { useDialog } from '../../components/ui/Dialog';
+import { NotFoundState } from '../../components/ui/EmptyState';
+import { StackHeader } from '../../components/ui/Header';
+import { IconButton } from '../../components/ui/IconButton';
+import { ScrollScreen } from '../../components/ui/Screen';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { buildDeletion } from '../../domain/changes';
+import { useAction } from '../../hooks/useAction';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { selectTables } from '../../store/entitySelectors';
+import { selectFailedMutation } from '../../store/queueSelectors';
+
+export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDetail'>) {
+  const { recordId } = route.params;
+  const { t } = useTranslation();
+  const { format } = useDateFormatter();
+  const dialog = useDialog();
+  const saveWithUndo = useSaveWithUndo();
+  const record = useAppSelector((state) => selectTables(state).records[recordId]);
+  const child = useAppSelector((state) => record && selectTables(state).children[record.childId]);
+  const failedMutation = useAppSelector((state) => selectFailedMutation(state, recordId));
+
+  const [deleteRecord, isDeleting] = useAction(async (title: string) => {
+    const isConfirmed = await dialog.confirm({
+      title: t('records.delete.title'),
+      message: t('records.delete.message', { title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await saveWithUndo([buildDeletion('records', recordId)], t('records.deleted'));
+    navigation.goBack();
+  });
+
+  if (!record) {
+    return (
+      <ScrollScreen header={<StackHeader title={t('records.detailTitle')} />}>
+        {!isDeleting && <NotFoundState />}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen
+      header={
+        <StackHeader
+          title={t('records.detailTitle')}
+          actions={
+            <IconButton
+              icon="trash-outline"
+              label={t('records.delete.action')}
+              onPress={() => deleteRecord(record.title)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          icon="create-outline"
+          label={t('records.edit')}
+          onPress={() => navigation.navigate('RecordEditor', { recordId })}
+        />
+      }
+    >
+      <Row justify="space-between" wraps>
+        <SubjectTag subject={record.subject} />
+        <SyncStatusTag entityId={recordId} />
+      </Row>
+      <Text role="heading" variant="title" selectable>
+        {record.title}
+      </Text>
+      <Row>
+        {child && <ChildAvatar child={child} size={28} />}
+        <Text variant="control" weight="regular" color="secondaryText">
+          {[child?.name, format(record.date, 'fullDate')].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      {record.photoPath && <ExpandablePhoto photoPath={record.photoPath} />}
+      <Card>
+        <Text variant="reading" selectable>
+          {record.body}
+        </Text>
+      </Card>
+      {failedMutation && <FailedChangeCard mutation={failedMutation} />}
+      <ShareRecordButton record={record} />
+    </ScrollScreen>
+  );
+}
