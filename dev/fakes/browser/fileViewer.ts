@@ -1,0 +1,3 @@
+import type { FileViewer } from '../../../src/services/fileViewer';
+
+export const fileViewer: FileViewer = {};

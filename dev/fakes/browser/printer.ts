@@ -1,0 +1,3 @@
+import type { Printer } from '../../../src/services/printer';
+
+export const printer: Printer = {};

@@ -1,0 +1,5 @@
+import type { RealtimeServices } from '../../../src/services/realtime';
+
+export function createRealtimeServices(_apiUrl: string): RealtimeServices {
+  return { push: {} };
+}

@@ -1,0 +1,11 @@
+/** The browser preview: the app with browser stand-ins for the phone's services. */
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../src/App';
+import { createBrowserServices } from './fakes/browser';
+
+// End-to-end tests store their own server's address.
+const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`;
+const services = createBrowserServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));
