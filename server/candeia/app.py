@@ -1,6 +1,7 @@
 from datetime import timedelta
 from pathlib import Path
 
+from flask import request
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -19,6 +20,7 @@ from candeia.errors import (
 )
 from candeia.jobs import create_celery
 from candeia.rate_limits import limiter
+from candeia.realtime.connections import init_sockets
 from candeia.services import Services
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -58,6 +60,8 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=180),
         RATELIMIT_STORAGE_URI=services.rate_limit_storage_url,
+        # A socket event has no endpoint, and Flask-Limiter exempts a request without one.
+        RATELIMIT_REQUEST_IDENTIFIER=lambda: request.endpoint or "socket",
     )
     app.extensions["settings"] = settings
     app.extensions["services"] = services
@@ -68,4 +72,5 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     JWTManager(app)
     Mail(app)
     register_error_handlers(app)
+    init_sockets(app, services.socket_message_queue_url)
     return app

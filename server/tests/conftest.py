@@ -15,7 +15,7 @@ from dev.server.database import ensure_database
 from tests.support.clients import ApiClient, create_member
 
 # Tables whose rows come from a migration.
-REFERENCE_TABLES = {"sync_epoch"}
+REFERENCE_TABLES = {"groups", "sync_epoch"}
 
 settings.register_profile(
     "seeded",

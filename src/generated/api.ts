@@ -4,6 +4,8 @@ export const addTagTypes = [
   "children",
   "health",
   "plans",
+  "moderation",
+  "notifications",
   "media",
   "records",
   "regions",
@@ -133,6 +135,44 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      listBlockedMembers: build.query<
+        ListBlockedMembersApiResponse,
+        ListBlockedMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: ["notifications"],
+      }),
+      setNotificationSettings: build.mutation<
+        SetNotificationSettingsApiResponse,
+        SetNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings`,
+          method: "PUT",
+          body: queryArg.notificationSettings,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      getUnreadCounts: build.query<
+        GetUnreadCountsApiResponse,
+        GetUnreadCountsApiArg
+      >({
+        query: () => ({ url: `/me/unread-counts` }),
+        providesTags: ["notifications"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -149,6 +189,23 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["media"],
+      }),
+      unblockMember: build.mutation<
+        UnblockMemberApiResponse,
+        UnblockMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      blockMember: build.mutation<BlockMemberApiResponse, BlockMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["moderation"],
       }),
       listNonSchoolPeriods: build.query<
         ListNonSchoolPeriodsApiResponse,
@@ -183,6 +240,36 @@ const injectedRtkApi = api
           body: queryArg.nonSchoolPeriodFields,
         }),
         invalidatesTags: ["plans"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: "PUT" }),
+        invalidatesTags: ["notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg.id}/read`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["notifications"],
       }),
       listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>(
         {
@@ -363,6 +450,21 @@ export type UpdateAccountApiResponse = /** status 200 OK */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
+export type ListBlockedMembersApiResponse = /** status 200 OK */ MemberPage;
+export type ListBlockedMembersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetNotificationSettingsApiResponse =
+  /** status 200 OK */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type SetNotificationSettingsApiResponse =
+  /** status 200 OK */ NotificationSettings;
+export type SetNotificationSettingsApiArg = {
+  notificationSettings: NotificationSettings;
+};
+export type GetUnreadCountsApiResponse = /** status 200 OK */ UnreadCounts;
+export type GetUnreadCountsApiArg = void;
 export type UploadMediaApiResponse = /** status 201 Created */ UploadedMedia;
 export type UploadMediaApiArg = {
   mediaUpload: MediaUpload;
@@ -371,6 +473,14 @@ export type GetMediaApiResponse = /** status 200 OK */ Blob;
 export type GetMediaApiArg = {
   path: string;
   size?: PhotoSize;
+};
+export type UnblockMemberApiResponse = unknown;
+export type UnblockMemberApiArg = {
+  id: string;
+};
+export type BlockMemberApiResponse = unknown;
+export type BlockMemberApiArg = {
+  id: string;
 };
 export type ListNonSchoolPeriodsApiResponse =
   /** status 200 OK */ NonSchoolPeriodPage;
@@ -387,6 +497,18 @@ export type PutNonSchoolPeriodApiResponse =
 export type PutNonSchoolPeriodApiArg = {
   id: string;
   nonSchoolPeriodFields: NonSchoolPeriodFields;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  id: string;
 };
 export type ListPlanItemsApiResponse = /** status 200 OK */ PlanItemPage;
 export type ListPlanItemsApiArg = {
@@ -546,6 +668,31 @@ export type AccountUpdate = {
   pushToken?: string | null;
   regionId?: string | null;
 };
+export type MemberSummary = {
+  displayName: string;
+  id: string;
+  region: string | null;
+  role: Role;
+};
+export type MemberPage = {
+  items: MemberSummary[];
+  nextCursor: string | null;
+};
+export type NotificationType =
+  | "like"
+  | "comment"
+  | "reply"
+  | "message"
+  | "villa"
+  | "support"
+  | "achievement";
+export type NotificationSettings = {
+  disabledTypes: NotificationType[];
+};
+export type UnreadCounts = {
+  messageCount: number;
+  notificationCount: number;
+};
 export type UploadedMedia = {
   path: string;
 };
@@ -569,6 +716,21 @@ export type NonSchoolPeriodFields = {
   childId?: string | null;
   endDate: string;
   startDate: string;
+};
+export type MemberNotification = {
+  actor: MemberSummary | null;
+  createdAt: string;
+  data: {
+    [key: string]: string;
+  };
+  id: string;
+  read: boolean;
+  targetPath: string;
+  type: NotificationType;
+};
+export type NotificationPage = {
+  items: MemberNotification[];
+  nextCursor: string | null;
 };
 export type Step =
   "theory" | "reading" | "exercises" | "handwriting" | "writing";
@@ -715,11 +877,20 @@ export const {
   usePutLessonMutation,
   useGetAccountQuery,
   useUpdateAccountMutation,
+  useListBlockedMembersQuery,
+  useGetNotificationSettingsQuery,
+  useSetNotificationSettingsMutation,
+  useGetUnreadCountsQuery,
   useUploadMediaMutation,
   useGetMediaQuery,
+  useUnblockMemberMutation,
+  useBlockMemberMutation,
   useListNonSchoolPeriodsQuery,
   useDeleteNonSchoolPeriodMutation,
   usePutNonSchoolPeriodMutation,
+  useListNotificationsQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
   useListPlanItemsQuery,
   useDeletePlanItemMutation,
   usePutPlanItemMutation,

@@ -1,0 +1,30 @@
+"""What one member may know about another: never the email, children or coordinates."""
+
+from uuid import UUID
+
+from candeia.accounts.models import Role, User
+from candeia.regions.service import find_region
+from candeia.schemas import ApiModel
+
+
+class MemberSummary(ApiModel):
+    """`displayName` is empty for a member who skipped onboarding."""
+
+    id: UUID
+    display_name: str
+    region: str | None
+    role: Role
+
+
+def get_region_label(region_id: str | None) -> str | None:
+    region = find_region(region_id)
+    return region.label if region else None
+
+
+def describe_member(user: User) -> MemberSummary:
+    return MemberSummary(
+        id=user.id,
+        display_name=user.display_name,
+        region=get_region_label(user.region_id),
+        role=user.role,
+    )

@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from candeia.community.members import MemberSummary
+from candeia.moderation.models import ReportStatus, ReportTargetType
+from candeia.pagination import Page
+from candeia.schemas import ApiModel, RequestModel, Text
+
+MAX_REASON_LENGTH = 600
+
+
+class MemberPage(Page[MemberSummary]):
+    pass
+
+
+class NewReport(RequestModel):
+    target_type: ReportTargetType
+    target_id: UUID
+    reason: Text = Field(min_length=1, max_length=MAX_REASON_LENGTH)
+
+
+class ReportReceipt(ApiModel):
+    id: UUID
+    status: ReportStatus

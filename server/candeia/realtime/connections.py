@@ -1,0 +1,111 @@
+"""Authenticates sockets, and closes them when their token or the member's access ends."""
+
+from datetime import UTC, datetime
+from functools import partial
+from uuid import UUID
+
+import gevent
+from flask import Flask, request, session
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from flask_socketio import join_room
+from jwt import PyJWTError
+from socketio.exceptions import ConnectionRefusedError  # type: ignore[import-untyped]
+from sqlalchemy import delete
+
+from candeia.accounts.access import load_session_user
+from candeia.accounts.models import User
+from candeia.accounts.signals import access_changed
+from candeia.clock import get_current_time
+from candeia.database import commit_transaction, db
+from candeia.errors import ApiError
+from candeia.realtime.events import run_socket_action_after_commit, socketio
+from candeia.realtime.models import SocketConnection
+
+MAX_PACKET_BYTES = 100_000
+
+
+def init_sockets(app: Flask, message_queue_url: str | None) -> None:
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
+        app,
+        async_mode="gevent",
+        # Concurrent handlers would reorder one member's messages.
+        async_handlers=False,
+        transports=["websocket"],
+        # A socket is authenticated by its token, never by a cookie, so any origin is safe.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_PACKET_BYTES,
+        message_queue=message_queue_url,
+    )
+
+
+def _authenticate_token(token: object) -> tuple[User, datetime]:
+    """Return the user of an access token and the token's expiry time."""
+    try:
+        claims = decode_token(str(token))
+    except (JWTExtendedException, PyJWTError, UnicodeError) as error:
+        raise ApiError(401, "unauthorized", f"invalid auth.token: {error}") from error
+    if claims["type"] != "access":
+        raise ApiError(401, "unauthorized", "auth.token is not an access token")
+    user = load_session_user(UUID(claims["sid"]))
+    if not user.passes_plan_gate:
+        raise ApiError(403, "plan_inactive", f"planStatus is {user.current_plan_status}")
+    return user, datetime.fromtimestamp(claims["exp"], UTC)
+
+
+def load_socket_user() -> User:
+    """Authenticate the current socket again, as each HTTP request is."""
+    user, _ = _authenticate_token(session["token"])
+    return user
+
+
+def _get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
+
+
+def _close_socket(sid: str) -> None:
+    socketio.server.disconnect(sid, namespace="/")  # type: ignore[attr-defined]
+
+
+@socketio.on("connect")
+def open_connection(auth: object) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        user, expires_at = _authenticate_token(token)
+    except ApiError as error:
+        raise ConnectionRefusedError(error.message, {"code": error.code}) from error
+    current_time = get_current_time()
+    # A process that crashed leaves its rows behind.
+    db.session.execute(
+        delete(SocketConnection).where(
+            SocketConnection.user_id == user.id, SocketConnection.expires_at < current_time
+        )
+    )
+    db.session.add(SocketConnection(sid=_get_socket_id(), user_id=user.id, expires_at=expires_at))
+    commit_transaction()
+    join_room(str(user.id))
+    session["token"] = token
+    session["expiry_timer"] = gevent.spawn_later(
+        (expires_at - current_time).total_seconds(), _close_socket, _get_socket_id()
+    )
+
+
+@socketio.on("disconnect")
+def release_connection(_reason: str) -> None:
+    timer = session.get("expiry_timer")
+    if timer is not None and timer is not gevent.getcurrent():
+        timer.kill(block=False)
+    db.session.execute(delete(SocketConnection).where(SocketConnection.sid == _get_socket_id()))
+    db.session.commit()
+
+
+@access_changed.connect
+def close_user_sockets(user_id: UUID) -> None:
+    """Close all of the user's sockets. A device that still has access connects again."""
+    sids = db.session.scalars(
+        delete(SocketConnection)
+        .where(SocketConnection.user_id == user_id)
+        .returning(SocketConnection.sid)
+    )
+    for sid in sids:
+        run_socket_action_after_commit(partial(_close_socket, sid))
