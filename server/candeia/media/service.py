@@ -3,7 +3,6 @@ from collections.abc import Collection
 from typing import IO
 from uuid import UUID
 
-from gevent import get_hub
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -13,6 +12,7 @@ from candeia.errors import ApiError
 from candeia.media.images import render_photo_sizes
 from candeia.media.models import Media
 from candeia.media.storage import get_photo_file, write_file
+from candeia.threads import run_in_thread
 
 MAX_PHOTO_BYTES = 5 * 1024 * 1024
 
@@ -27,7 +27,7 @@ def store_photo(owner_id: UUID, stream: IO[bytes]) -> str:
     content = stream.read(MAX_PHOTO_BYTES + 1)
     check_upload_size(len(content))
     path = hashlib.sha256(owner_id.bytes + content).hexdigest()[:40] + ".jpg"
-    for size, encoded in get_hub().threadpool.apply(render_photo_sizes, (content,)).items():
+    for size, encoded in run_in_thread(render_photo_sizes, content).items():
         write_file(get_photo_file(path, size), encoded)
     db.session.execute(
         insert(Media)
