@@ -32,8 +32,6 @@ export function createPhotoStore(
       method: 'POST',
       url: '/media',
       data: form,
-      // Without it, axios labels React Native's form data as URL-encoded, which Android refuses.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: TRANSFER_TIMEOUT_MS,
     });
     return path;
