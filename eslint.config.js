@@ -77,7 +77,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/config/colors.ts'], rules: { 'no-restricted-syntax': 'off' } },
-  // Playwright fixtures call a parameter named `use`, which is not a React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture destructures its first parameter and calls one named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   { files: ['dev/metro.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
