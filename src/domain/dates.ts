@@ -1,5 +1,7 @@
 /** Calendar dates are `YYYY-MM-DD` strings, which no time zone shifts and which sort as text. */
-import { addDays, format, parseISO } from 'date-fns';
+import { format } from 'date-fns';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface DateRange {
   startDate: string;
@@ -15,7 +17,8 @@ export function getToday(): string {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return toDateString(addDays(parseISO(date), dayCount));
+  // Parsed and printed in UTC, where every day is equally long. date-fns takes ten times as long.
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function getYear(date: string): number {
