@@ -5,6 +5,7 @@ import { brandColors } from '../../config/colors';
 import type { StoredRecord } from '../../domain/entities';
 import { summarizeSchoolYear } from '../../domain/records/summary';
 import { useToday } from '../../hooks/useToday';
+import { ExportPdfButton } from '../pdfExport/ExportPdfButton';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ export function YearSummaryCard({ records }: { records: StoredRecord[] }) {
         <Text variant="section" color="onBrandSecondary">
           {t('records.schoolYear', { year: summary.year })}
         </Text>
+        <ExportPdfButton />
       </Row>
       <Row align="flex-start">
         <Statistic count={summary.recordCount} name="records" />

@@ -48,10 +48,17 @@ export function buildRecordCreations(
   );
 }
 
+/** A record that moves away from `planItemChildId` loses its link to that child's plan item. */
 export function buildRecordUpdate(
   original: NonNullable<RecordDraft['original']>,
   { childIds, ...fields }: ValidRecordValues,
+  planItemChildId?: string,
 ): Change {
   const childId = childIds[0] ?? original.fields.childId;
-  return buildUpdate('records', { id: original.id, ...original.fields }, { ...fields, childId });
+  const planItemId = planItemChildId && planItemChildId !== childId ? null : fields.planItemId;
+  return buildUpdate(
+    'records',
+    { id: original.id, ...original.fields },
+    { ...fields, childId, planItemId },
+  );
 }

@@ -21,12 +21,12 @@ export function useSaveRecord() {
   }
 
   return async function saveRecord({ id, original }: RecordDraft, values: ValidRecordValues) {
+    const planItem = selectTables(store.getState()).planItems[values.planItemId ?? ''];
     if (original && !isDeleted(original.id)) {
-      await sync.saveChanges([buildRecordUpdate(original, values)]);
+      await sync.saveChanges([buildRecordUpdate(original, values, planItem?.childId)]);
       return 1;
     }
     // A record that was deleted on another device is saved as a new one.
-    const planItem = selectTables(store.getState()).planItems[values.planItemId ?? ''];
     await sync.saveChanges(buildRecordCreations(id, values, planItem?.childId));
     if (original) await sync.discardChanges(original.id);
     return values.childIds.length;

@@ -1,5 +1,41 @@
 import type * as english from '../en/pdfExport';
 
-export const pdfExport: typeof english.pdfExport = {};
+export const pdfExport: typeof english.pdfExport = {
+  title: 'Exportar PDF',
+  preview: 'Prévia',
+  share: 'Compartilhar ou salvar PDF',
+  sharePart: 'Compartilhar ou salvar a parte {{number}}',
+  quarters: {
+    first: '1º trimestre',
+    second: '2º trimestre',
+    third: '3º trimestre',
+    fourth: '4º trimestre',
+  },
+  empty: {
+    title: 'Nenhum registro neste período',
+    message: 'Escolha outro período ou outra criança.',
+  },
+  part: 'Parte {{number}} de {{total}}',
+  partsMessage:
+    'Cabem até {{limit}} registros em um PDF, então este período sai em {{total}} partes.',
+  progress: { photos: 'Preparando as fotos, {{done}} de {{total}}', pages: 'Montando as páginas' },
+  missingPhotos: {
+    title: 'Compartilhar sem todas as fotos?',
+    confirm: 'Compartilhar assim mesmo',
+    message_one:
+      '{{count}} foto não está neste celular e sairá como um quadro vazio. Conecte-se para incluí-la.',
+    message_other:
+      '{{count}} fotos não estão neste celular e sairão como quadros vazios. Conecte-se para incluí-las.',
+  },
+  document: {
+    title: 'Registro de aprendizagem',
+    bySubject: 'Registros por matéria',
+    subjects_one: 'matéria',
+    subjects_other: 'matérias',
+    missingPhoto: 'Foto indisponível',
+  },
+};
 
-export const pdfExportErrors: typeof english.pdfExportErrors = {};
+export const pdfExportErrors: typeof english.pdfExportErrors = {
+  pdf_failed: 'Não foi possível criar o PDF. Tente de novo ou escolha um período menor.',
+};

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChildAvatar } from '../../components/children/ChildAvatar';
 import { ShareRecordButton } from '../../components/community/ShareRecordButton';
 import { ExpandablePhoto } from '../../components/photos/Photo';
+import { CompletionBanner } from '../../components/plan/PlanLinkField';
 import { SubjectTag } from '../../components/subjects';
 import { FailedChangeCard } from '../../components/sync/FailedChangeCard';
 import { SyncStatusTag } from '../../components/sync/SyncStatusTag';
@@ -21,6 +22,7 @@ import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectTables } from '../../store/entitySelectors';
+import { selectPlanEntry } from '../../store/planSelectors';
 import { selectFailedMutation } from '../../store/queueSelectors';
 
 export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDetail'>) {
@@ -31,12 +33,14 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
   const saveWithUndo = useSaveWithUndo();
   const record = useAppSelector((state) => selectTables(state).records[recordId]);
   const child = useAppSelector((state) => record && selectTables(state).children[record.childId]);
+  const planEntry = useAppSelector((state) => selectPlanEntry(state, record?.planItemId));
   const failedMutation = useAppSelector((state) => selectFailedMutation(state, recordId));
 
   const [deleteRecord, isDeleting] = useAction(async (title: string) => {
+    const message = t('records.delete.message', { title });
     const isConfirmed = await dialog.confirm({
       title: t('records.delete.title'),
-      message: t('records.delete.message', { title }),
+      message: planEntry ? `${message} ${t('plan.link.reopens')}` : message,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -93,6 +97,7 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
           {record.body}
         </Text>
       </Card>
+      {planEntry && <CompletionBanner entry={planEntry} />}
       {failedMutation && <FailedChangeCard mutation={failedMutation} />}
       <ShareRecordButton record={record} />
     </ScrollScreen>

@@ -2,6 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DraftWithAssistantLink } from '../../components/assistant/DraftWithAssistantLink';
 import { PhotoField } from '../../components/photos/PhotoField';
+import { CompletionDateChips, PlanLinkField } from '../../components/plan/PlanLinkField';
 import { RecordChildField } from '../../components/records/RecordChildField';
 import { useSubjectOptions } from '../../components/subjects';
 import { Banner } from '../../components/ui/Banner';
@@ -50,6 +51,7 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
       footer={<Button label={t('records.form.save')} onPress={submit} isLoading={isSubmitting} />}
     >
       {isRestored && <Banner tone="primary" icon="refresh" message={t('records.form.restored')} />}
+      <PlanLinkField form={form} />
       <RecordChildField control={control} original={draft.original} />
       <FieldRow>
         <DateField control={control} name="date" label={t('records.form.date')} />
@@ -60,6 +62,7 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
           options={subjectOptions}
         />
       </FieldRow>
+      <CompletionDateChips form={form} />
       <TextField
         control={control}
         name="title"

@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { radii, sizes, spacing } from '../../config/layout';
+import type { PlanEntry } from '../../domain/plan/entries';
+import { useEntryLabels } from '../../hooks/plan/useEntryLabels';
+import { useOpenEntry } from '../../hooks/plan/usePlanActions';
+import { createStyles } from '../../hooks/useTheme';
+import { SUBJECT_ICONS } from '../subjects';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { EntryMenu } from './EntryMenu';
+import { FailedSyncTag } from './FailedSyncTag';
+import { LibraryLink } from './LibraryLink';
+
+const TITLE_COLORS = { done: 'secondaryText', overdue: 'danger', pending: 'text' } as const;
+
+export const EntryRow = memo(function EntryRow({ entry }: { entry: PlanEntry }) {
+  const styles = useStyles();
+  const openEntry = useOpenEntry();
+  const { status, stepLabel, overdueLabel, accessibleLabel } = useEntryLabels(entry);
+  const { item, lesson, unit, child } = entry;
+  const isOverdue = status === 'overdue';
+
+  return (
+    <Card testID="plan-item" style={[styles.card, isOverdue && styles.overdueCard]}>
+      <Row gap={0}>
+        <Touchable
+          aria-label={overdueLabel ? `${accessibleLabel}, ${overdueLabel}` : accessibleLabel}
+          onPress={() => openEntry(entry)}
+          style={styles.content}
+        >
+          {isOverdue ? (
+            <View style={styles.overdueTile}>
+              <Icon name="alert-circle" size={22} color="danger" />
+            </View>
+          ) : (
+            <IconTile icon={SUBJECT_ICONS[unit.subject]} tone={unit.subject} />
+          )}
+          <Column fills gap={1}>
+            <Text variant="cardTitle" color={TITLE_COLORS[status]} numberOfLines={3}>
+              {lesson.title}
+            </Text>
+            <Text
+              variant="metadata"
+              color={isOverdue ? 'danger' : 'secondaryText'}
+              numberOfLines={3}
+            >
+              {[stepLabel, unit.title, child.name, overdueLabel].filter(Boolean).join(' · ')}
+            </Text>
+            <FailedSyncTag entityId={item.id} />
+          </Column>
+          {status === 'done' ? (
+            <Icon name="checkmark-circle" size={28} color="success" />
+          ) : (
+            <View style={[styles.ring, isOverdue && styles.overdueRing]} />
+          )}
+        </Touchable>
+        {/* The key closes the menu when the list recycles this row for another item. */}
+        <EntryMenu key={item.id} entry={entry} />
+      </Row>
+      <LibraryLink lesson={lesson} inset={spacing.cardPadding + sizes.tile + spacing.gap} />
+    </Card>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: 0, padding: 0 },
+  overdueCard: { borderColor: colors.dangerBorder, backgroundColor: colors.tones.danger.tint },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingLeft: spacing.cardPadding,
+    paddingVertical: spacing.gap,
+  },
+  overdueTile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
+  ring: {
+    width: 26,
+    height: 26,
+    marginHorizontal: 1,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+  },
+  overdueRing: { borderColor: colors.danger },
+}));

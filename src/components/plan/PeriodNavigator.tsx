@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes } from '../../config/layout';
+import { useToday } from '../../hooks/useToday';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface PeriodNavigatorProps {
+  period: 'week' | 'month';
+  title: string;
+  holdsToday: boolean;
+  /** Returns the date that is `offset` periods from the selected one. */
+  getAdjacentDate: (offset: 1 | -1) => string;
+  onSelectDate: (date: string) => void;
+}
+
+export function PeriodNavigator(props: PeriodNavigatorProps) {
+  const { period, title, holdsToday, getAdjacentDate, onSelectDate } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Row gap={0}>
+      <IconButton
+        isPlain
+        color="text"
+        icon="chevron-back"
+        label={t(`plan.navigation.${period}.previous`)}
+        onPress={() => onSelectDate(getAdjacentDate(-1))}
+      />
+      <Text
+        role="heading"
+        variant="cardTitle"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+        style={[styles.title, !holdsToday && styles.balancedTitle]}
+      >
+        {title}
+      </Text>
+      {!holdsToday && (
+        <IconButton
+          isPlain
+          color="primary"
+          icon="today-outline"
+          label={t('plan.navigation.today')}
+          onPress={() => onSelectDate(today)}
+        />
+      )}
+      <IconButton
+        isPlain
+        color="text"
+        icon="chevron-forward"
+        label={t(`plan.navigation.${period}.next`)}
+        onPress={() => onSelectDate(getAdjacentDate(1))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  balancedTitle: { paddingLeft: sizes.touchTarget },
+});

@@ -1,0 +1,122 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { spacing } from '../../config/layout';
+import type { PlanEntry } from '../../domain/plan/entries';
+import { buildDay, listOverdueEntries, type PlanDay } from '../../domain/plan/views';
+import { useRescheduleActions } from '../../hooks/plan/useRescheduleActions';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useAppSelector } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
+import { selectPlanIndex } from '../../store/planSelectors';
+import { ActionSheet } from '../ui/ActionSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { HeroCard } from '../ui/HeroCard';
+import { List } from '../ui/List';
+import { ProgressBar } from '../ui/ProgressBar';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { AddItemButton } from './AddButton';
+import { PlanChildFilter } from './ChildFilter';
+import { DayHeader } from './DayHeader';
+import { EntryRow } from './EntryRow';
+import { PlanIllustration } from './PlanIllustration';
+
+type TodayRow = 'overdueHeader' | 'pendingHeader' | PlanEntry;
+
+function buildSection(header: TodayRow, entries: PlanEntry[]): TodayRow[] {
+  return entries.length > 0 ? [header, ...entries] : [];
+}
+
+export function TodayView() {
+  const { t } = useTranslation();
+  const { sync } = useRuntime();
+  const today = useToday();
+  const index = useAppSelector(selectPlanIndex);
+  const day = useMemo(() => buildDay(index, today, today), [index, today]);
+  const overdueEntries = useMemo(() => listOverdueEntries(index, today), [index, today]);
+  const emptyReason = day.status === 'done' ? 'done' : day.isDayOff ? 'dayOff' : 'unplanned';
+
+  function renderRow(row: TodayRow) {
+    if (row === 'overdueHeader') return <OverdueHeader entries={overdueEntries} />;
+    if (row === 'pendingHeader') return <DayHeader label={t('plan.today.toDo')} day={day} />;
+    return <EntryRow entry={row} />;
+  }
+
+  return (
+    <List
+      items={[
+        ...buildSection('overdueHeader', overdueEntries),
+        ...buildSection('pendingHeader', day.pendingEntries),
+      ]}
+      getKey={(row) => (typeof row === 'string' ? row : row.item.id)}
+      getItemType={(row) => (typeof row === 'string' ? row : 'entry')}
+      renderItem={renderRow}
+      header={
+        <>
+          <TodayCard day={day} />
+          <PlanChildFilter />
+        </>
+      }
+      empty={
+        <EmptyState
+          illustration={<PlanIllustration />}
+          title={t(`plan.today.empty.${emptyReason}.title`)}
+          message={t(`plan.today.empty.${emptyReason}.message`)}
+        />
+      }
+      footer={<AddItemButton date={today} />}
+      onRefresh={sync.synchronize}
+      bottomPadding={spacing.gutter}
+    />
+  );
+}
+
+function TodayCard({ day }: { day: PlanDay }) {
+  const { t } = useTranslation();
+  const { format } = useDateFormatter();
+  const total = day.entries.length;
+  const count = day.pendingEntries.length;
+  const progressLabel = t('plan.doneCount', { done: total - count, total });
+  const idleTitle = t(day.isDayOff ? 'plan.dayOff' : 'plan.today.unplanned');
+  return (
+    <HeroCard watermark="sunny">
+      <Text variant="section" color="onBrandSecondary">
+        {format(day.date, 'weekdayDayMonth')}
+      </Text>
+      <Text role="heading" variant="heading" weight="bold" color="onBrand">
+        {total > 0 ? t('plan.today.remaining', { count }) : idleTitle}
+      </Text>
+      {total > 0 && (
+        <>
+          <ProgressBar tone="onBrand" label={progressLabel} value={total - count} total={total} />
+          <Text variant="metadata" color="onBrandSecondary">
+            {progressLabel}
+          </Text>
+        </>
+      )}
+    </HeroCard>
+  );
+}
+
+function OverdueHeader({ entries }: { entries: PlanEntry[] }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { resumeAction, moveOverdueAction } = useRescheduleActions(entries);
+  return (
+    <>
+      <SectionLabel
+        color="danger"
+        label={`${t('plan.today.overdue')} · ${entries.length}`}
+        accessory={<TextLink label={t('plan.reschedule')} onPress={() => setIsOpen(true)} />}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t('plan.reschedule')}
+        actions={[resumeAction, moveOverdueAction]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
