@@ -1,7 +1,10 @@
 import { baseApi as api } from "../api/baseApi";
 export const addTagTypes = [
+  "achievements",
   "accounts",
   "children",
+  "community",
+  "messaging",
   "health",
   "plans",
   "moderation",
@@ -17,6 +20,13 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAchievements: build.query<
+        ListAchievementsApiResponse,
+        ListAchievementsApiArg
+      >({
+        query: () => ({ url: `/achievements` }),
+        providesTags: ["achievements"],
+      }),
       getPublisherInfo: build.query<
         GetPublisherInfoApiResponse,
         GetPublisherInfoApiArg
@@ -86,6 +96,107 @@ const injectedRtkApi = api
           body: queryArg.childFields,
         }),
         invalidatesTags: ["children"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      unmarkAnswerHelpful: build.mutation<
+        UnmarkAnswerHelpfulApiResponse,
+        UnmarkAnswerHelpfulApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${queryArg.id}/helpful`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      markAnswerHelpful: build.mutation<
+        MarkAnswerHelpfulApiResponse,
+        MarkAnswerHelpfulApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${queryArg.id}/helpful`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["messaging"],
+      }),
+      openConversation: build.mutation<
+        OpenConversationApiResponse,
+        OpenConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          method: "POST",
+          body: queryArg.newConversation,
+        }),
+        invalidatesTags: ["messaging"],
+      }),
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({ url: `/conversations/${queryArg.id}` }),
+        providesTags: ["messaging"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${queryArg.id}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            since: queryArg.since,
+          },
+        }),
+        providesTags: ["messaging"],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${queryArg.id}/read`,
+          method: "PUT",
+          body: queryArg.readPosition,
+        }),
+        invalidatesTags: ["messaging"],
+      }),
+      listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+        query: () => ({ url: `/groups` }),
+        providesTags: ["community"],
+      }),
+      leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${queryArg.id}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${queryArg.id}/membership`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["community"],
       }),
       checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>(
         {
@@ -189,6 +300,10 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["media"],
+      }),
+      getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+        query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
+        providesTags: ["community"],
       }),
       unblockMember: build.mutation<
         UnblockMemberApiResponse,
@@ -301,6 +416,73 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["plans"],
       }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            groupId: queryArg.groupId,
+            authorId: queryArg.authorId,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["community"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.newPost,
+        }),
+        invalidatesTags: ["community"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({ url: `/posts/${queryArg.id}` }),
+        providesTags: ["community"],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["community"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/comments`,
+          method: "POST",
+          body: queryArg.newComment,
+        }),
+        invalidatesTags: ["community"],
+      }),
+      unlikePost: build.mutation<UnlikePostApiResponse, UnlikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/like`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["community"],
+      }),
+      likePost: build.mutation<LikePostApiResponse, LikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/like`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["community"],
+      }),
       listRecords: build.query<ListRecordsApiResponse, ListRecordsApiArg>({
         query: (queryArg) => ({
           url: `/records`,
@@ -337,6 +519,16 @@ const injectedRtkApi = api
             },
           }),
           providesTags: ["regions"],
+        },
+      ),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: ["moderation"],
         },
       ),
       setMemberPlan: build.mutation<
@@ -396,6 +588,8 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListAchievementsApiResponse = /** status 200 OK */ AchievementPage;
+export type ListAchievementsApiArg = void;
 export type GetPublisherInfoApiResponse = /** status 200 OK */ PublisherInfo;
 export type GetPublisherInfoApiArg = void;
 export type RefreshTokensApiResponse = /** status 200 OK */ TokenPair;
@@ -427,6 +621,54 @@ export type PutChildApiResponse = /** status 200 OK */ Child;
 export type PutChildApiArg = {
   id: string;
   childFields: ChildFields;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  id: string;
+};
+export type UnmarkAnswerHelpfulApiResponse = unknown;
+export type UnmarkAnswerHelpfulApiArg = {
+  id: string;
+};
+export type MarkAnswerHelpfulApiResponse = unknown;
+export type MarkAnswerHelpfulApiArg = {
+  id: string;
+};
+export type ListConversationsApiResponse =
+  /** status 200 OK */ ConversationPage;
+export type ListConversationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type OpenConversationApiResponse = /** status 200 OK */ Conversation;
+export type OpenConversationApiArg = {
+  newConversation: NewConversation;
+};
+export type GetConversationApiResponse = /** status 200 OK */ Conversation;
+export type GetConversationApiArg = {
+  id: string;
+};
+export type ListMessagesApiResponse = /** status 200 OK */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+  since?: string | null;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  id: string;
+  readPosition: ReadPosition;
+};
+export type ListGroupsApiResponse = /** status 200 OK */ GroupPage;
+export type ListGroupsApiArg = void;
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  id: string;
+};
+export type JoinGroupApiResponse = unknown;
+export type JoinGroupApiArg = {
+  id: string;
 };
 export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
@@ -473,6 +715,10 @@ export type GetMediaApiResponse = /** status 200 OK */ Blob;
 export type GetMediaApiArg = {
   path: string;
   size?: PhotoSize;
+};
+export type GetMemberApiResponse = /** status 200 OK */ MemberSummary;
+export type GetMemberApiArg = {
+  id: string;
 };
 export type UnblockMemberApiResponse = unknown;
 export type UnblockMemberApiArg = {
@@ -524,6 +770,45 @@ export type PutPlanItemApiArg = {
   id: string;
   planItemFields: PlanItemFields;
 };
+export type ListPostsApiResponse = /** status 200 OK */ PostPage;
+export type ListPostsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  groupId?: string | null;
+  authorId?: string | null;
+  query?: string;
+};
+export type CreatePostApiResponse = /** status 201 Created */ Post;
+export type CreatePostApiArg = {
+  newPost: NewPost;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  id: string;
+};
+export type GetPostApiResponse = /** status 200 OK */ Post;
+export type GetPostApiArg = {
+  id: string;
+};
+export type ListCommentsApiResponse = /** status 200 OK */ CommentPage;
+export type ListCommentsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateCommentApiResponse = /** status 201 Created */ PostComment;
+export type CreateCommentApiArg = {
+  id: string;
+  newComment: NewComment;
+};
+export type UnlikePostApiResponse = unknown;
+export type UnlikePostApiArg = {
+  id: string;
+};
+export type LikePostApiResponse = unknown;
+export type LikePostApiArg = {
+  id: string;
+};
 export type ListRecordsApiResponse = /** status 200 OK */ LearningRecordPage;
 export type ListRecordsApiArg = {
   cursor?: string | null;
@@ -541,6 +826,10 @@ export type PutRecordApiArg = {
 export type SearchRegionsApiResponse = /** status 200 OK */ RegionPage;
 export type SearchRegionsApiArg = {
   query?: string;
+};
+export type CreateReportApiResponse = /** status 201 Created */ ReportReceipt;
+export type CreateReportApiArg = {
+  newReport: NewReport;
 };
 export type SetMemberPlanApiResponse = /** status 200 OK */ Account;
 export type SetMemberPlanApiArg = {
@@ -569,10 +858,22 @@ export type PutUnitApiArg = {
   id: string;
   unitFields: UnitFields;
 };
-export type PublisherInfo = {
-  privacyUrl: string;
-  supportEmail: string;
-  termsUrl: string;
+export type AchievementKey =
+  | "first_record"
+  | "records_10"
+  | "records_100"
+  | "streak_7"
+  | "plan_week_done"
+  | "first_post";
+export type Achievement = {
+  key: AchievementKey;
+  progress: number;
+  target: number;
+  unlockedAt: string | null;
+};
+export type AchievementPage = {
+  items: Achievement[];
+  nextCursor: string | null;
 };
 export type ErrorResponse = {
   code: string;
@@ -580,6 +881,11 @@ export type ErrorResponse = {
     [key: string]: string;
   };
   message: string;
+};
+export type PublisherInfo = {
+  privacyUrl: string;
+  supportEmail: string;
+  termsUrl: string;
 };
 export type TokenPair = {
   accessToken: string;
@@ -620,6 +926,58 @@ export type ChildFields = {
   name: string;
   stage: Stage;
 };
+export type Message = {
+  conversationId: string;
+  id: string;
+  senderId: string;
+  sentAt: string;
+  text: string;
+};
+export type Role = "member" | "coordinator" | "staff";
+export type MemberSummary = {
+  displayName: string;
+  id: string;
+  region: string | null;
+  role: Role;
+};
+export type Conversation = {
+  id: string;
+  lastMessage: Message | null;
+  member: MemberSummary;
+  unreadCount: number;
+};
+export type ConversationPage = {
+  items: Conversation[];
+  nextCursor: string | null;
+};
+export type NewConversation = {
+  memberId: string;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type ReadPosition = {
+  sentAt: string;
+};
+export type LocalizedText = {
+  en: string;
+  "pt-BR": string;
+};
+export type GroupTopic =
+  "literacy" | "between_books" | "grammar" | "projects" | "home_method";
+export type Group = {
+  description: LocalizedText;
+  id: string;
+  isMember: boolean;
+  memberCount: number;
+  name: LocalizedText;
+  topic: GroupTopic;
+};
+export type GroupPage = {
+  items: Group[];
+  nextCursor: string | null;
+};
 export type Lesson = {
   createdAt: string;
   id: string;
@@ -645,7 +1003,6 @@ export type GeoPoint = {
 };
 export type Language = "en" | "pt-BR";
 export type PlanStatus = "active" | "expired" | "none";
-export type Role = "member" | "coordinator" | "staff";
 export type Account = {
   createdAt: string;
   displayName: string;
@@ -667,12 +1024,6 @@ export type AccountUpdate = {
   language?: Language | null;
   pushToken?: string | null;
   regionId?: string | null;
-};
-export type MemberSummary = {
-  displayName: string;
-  id: string;
-  region: string | null;
-  role: Role;
 };
 export type MemberPage = {
   items: MemberSummary[];
@@ -753,6 +1104,45 @@ export type PlanItemFields = {
   lessonId: string;
   step: Step;
 };
+export type Post = {
+  author: MemberSummary;
+  commentCount: number;
+  createdAt: string;
+  groupId: string | null;
+  helpfulCommentId: string | null;
+  id: string;
+  isHidden: boolean;
+  isLiked: boolean;
+  likeCount: number;
+  photoPath: string | null;
+  text: string;
+};
+export type PostPage = {
+  items: Post[];
+  nextCursor: string | null;
+};
+export type NewPost = {
+  groupId?: string | null;
+  id: string;
+  photoPath?: string | null;
+  text: string;
+};
+export type PostComment = {
+  author: MemberSummary;
+  createdAt: string;
+  id: string;
+  isHelpful: boolean;
+  postId: string;
+  text: string;
+};
+export type CommentPage = {
+  items: PostComment[];
+  nextCursor: string | null;
+};
+export type NewComment = {
+  id: string;
+  text: string;
+};
 export type Subject =
   "portuguese" | "math" | "science" | "history" | "geography" | "art" | "other";
 export type LearningRecord = {
@@ -789,6 +1179,18 @@ export type Region = {
 export type RegionPage = {
   items: Region[];
   nextCursor: string | null;
+};
+export type ReportStatus = "open" | "resolved";
+export type ReportReceipt = {
+  id: string;
+  status: ReportStatus;
+};
+export type ReportTargetType =
+  "post" | "comment" | "message" | "assistant_message";
+export type NewReport = {
+  reason: string;
+  targetId: string;
+  targetType: ReportTargetType;
 };
 export type PlanUpdate = {
   planEndsAt?: string | null;
@@ -862,6 +1264,7 @@ export type UnitFields = {
   title: string;
 };
 export const {
+  useListAchievementsQuery,
   useGetPublisherInfoQuery,
   useRefreshTokensMutation,
   useRequestPasswordResetMutation,
@@ -871,6 +1274,17 @@ export const {
   useListChildrenQuery,
   useDeleteChildMutation,
   usePutChildMutation,
+  useDeleteCommentMutation,
+  useUnmarkAnswerHelpfulMutation,
+  useMarkAnswerHelpfulMutation,
+  useListConversationsQuery,
+  useOpenConversationMutation,
+  useGetConversationQuery,
+  useListMessagesQuery,
+  useMarkConversationReadMutation,
+  useListGroupsQuery,
+  useLeaveGroupMutation,
+  useJoinGroupMutation,
   useCheckLivenessQuery,
   useListLessonsQuery,
   useDeleteLessonMutation,
@@ -883,6 +1297,7 @@ export const {
   useGetUnreadCountsQuery,
   useUploadMediaMutation,
   useGetMediaQuery,
+  useGetMemberQuery,
   useUnblockMemberMutation,
   useBlockMemberMutation,
   useListNonSchoolPeriodsQuery,
@@ -894,10 +1309,19 @@ export const {
   useListPlanItemsQuery,
   useDeletePlanItemMutation,
   usePutPlanItemMutation,
+  useListPostsQuery,
+  useCreatePostMutation,
+  useDeletePostMutation,
+  useGetPostQuery,
+  useListCommentsQuery,
+  useCreateCommentMutation,
+  useUnlikePostMutation,
+  useLikePostMutation,
   useListRecordsQuery,
   useDeleteRecordMutation,
   usePutRecordMutation,
   useSearchRegionsQuery,
+  useCreateReportMutation,
   useSetMemberPlanMutation,
   usePullChangesQuery,
   usePushChangesMutation,

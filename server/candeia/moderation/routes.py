@@ -1,6 +1,6 @@
 from candeia.accounts.access import get_current_user
-from candeia.moderation import service
-from candeia.moderation.schemas import MemberPage
+from candeia.moderation import reports, service
+from candeia.moderation.schemas import MemberPage, NewReport, ReportReceipt
 from candeia.pagination import PageQuery
 from candeia.routing import ApiBlueprint
 from candeia.schemas import IdPath
@@ -21,3 +21,8 @@ def block_member(path: IdPath) -> None:
 @blueprint.delete("/members/<uuid:id>/block")
 def unblock_member(path: IdPath) -> None:
     service.unblock_member(get_current_user().id, path.id)
+
+
+@blueprint.post("/reports", status=201)
+def create_report(body: NewReport) -> ReportReceipt:
+    return ReportReceipt.model_validate(reports.create_report(get_current_user().id, body))

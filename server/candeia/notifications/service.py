@@ -1,4 +1,4 @@
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select, update
@@ -38,22 +38,29 @@ def create_notification(
     """
     if actor and (actor.id == recipient_id or is_blocked_between(recipient_id, actor.id)):
         return False
+    columns = {
+        "target_path": target_path,
+        "actor_id": actor.id if actor else None,
+        "data": dict(data or {}),
+        "deduplication_key": deduplication_key,
+    }
+    return store_notifications(recipient_id, notification_type, [columns])
+
+
+def store_notifications(
+    recipient_id: UUID, notification_type: NotificationType, items: Sequence[Mapping[str, object]]
+) -> bool:
+    """Store `items`, which hold columns of `NotificationRow`, unless their type is disabled."""
     if notification_type in load_disabled_types(recipient_id):
         return False
-    statement = insert(NotificationRow).values(
-        user_id=recipient_id,
-        type=notification_type,
-        target_path=target_path,
-        actor_id=actor.id if actor else None,
-        data=dict(data or {}),
-        deduplication_key=deduplication_key,
-    )
-    row = db.session.scalar(statement.on_conflict_do_nothing().returning(NotificationRow))
-    if row is None:
-        return False
-    emit_after_commit(recipient_id, "notification:new", _describe_notification(row))
-    emit_unread_counts(recipient_id)
-    return True
+    values = [{**item, "user_id": recipient_id, "type": notification_type} for item in items]
+    statement = insert(NotificationRow).values(values).on_conflict_do_nothing()
+    rows = db.session.scalars(statement.returning(NotificationRow)).all()
+    for row in rows:
+        emit_after_commit(recipient_id, "notification:new", _describe_notification(row))
+    if rows:
+        emit_unread_counts(recipient_id)
+    return bool(rows)
 
 
 def build_excerpt(text: str) -> str:
