@@ -19,6 +19,7 @@ from candeia.records import routes as records
 from candeia.regions import routes as regions
 from candeia.sync import commands as sync_commands
 from candeia.sync import routes as sync
+from candeia.villas import routes as villas
 
 API_MODULES = (
     accounts,
@@ -36,6 +37,7 @@ API_MODULES = (
     records,
     regions,
     sync,
+    villas,
 )
 
 

@@ -5,7 +5,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Label, Select, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
 from candeia.database import db
@@ -16,6 +16,7 @@ DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
 Item = TypeVar("Item")
+KeyColumn = QueryableAttribute[Any] | Label[Any]
 
 
 class PageQuery(QueryModel):
@@ -30,7 +31,7 @@ class Page(ApiModel, Generic[Item]):
 
 def paginate_rows(
     statement: Select[Item],
-    key_columns: Sequence[QueryableAttribute[Any]],
+    key_columns: Sequence[KeyColumn],
     query: PageQuery,
     *,
     descending: bool = True,
@@ -44,7 +45,7 @@ def paginate_rows(
     rows = db.session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
     if len(rows) <= query.limit:
         return rows, None
-    last_values = [getattr(rows[query.limit - 1], column.key) for column in key_columns]
+    last_values = [getattr(rows[query.limit - 1], str(column.key)) for column in key_columns]
     return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
 
 
@@ -53,8 +54,9 @@ def _get_key_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]
     return TypeAdapter(tuple[key_types])  # type: ignore[valid-type]
 
 
-def _decode_cursor(cursor: str, key_columns: Sequence[QueryableAttribute[Any]]) -> tuple[Any, ...]:
-    adapter = _get_key_adapter(tuple(column.type.python_type for column in key_columns))
+def _decode_cursor(cursor: str, key_columns: Sequence[KeyColumn]) -> tuple[Any, ...]:
+    key_types: tuple[type, ...] = tuple(column.type.python_type for column in key_columns)
+    adapter = _get_key_adapter(key_types)
     try:
         values = adapter.validate_json(urlsafe_b64decode(cursor))
         for value in values:

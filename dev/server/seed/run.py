@@ -10,6 +10,7 @@ from dev.server.seed.context import SeedContext
 from dev.server.seed.library import seed_library
 from dev.server.seed.plan import seed_plan
 from dev.server.seed.records import seed_records
+from dev.server.seed.villas import seed_villas
 
 SEED_STEPS = (
     seed_accounts,
@@ -17,6 +18,7 @@ SEED_STEPS = (
     seed_library,
     seed_plan,
     seed_community,
+    seed_villas,
 )
 
 

@@ -41,6 +41,14 @@ def _load_search_index() -> list[tuple[str, Region]]:
     return [(_build_search_key(region.label), region) for region in regions]
 
 
+def list_regions() -> list[Region]:
+    return list(_load_regions().values())
+
+
+def get_region(region_id: str) -> Region:
+    return _load_regions()[region_id]
+
+
 def find_region(region_id: str | None) -> Region | None:
     return _load_regions().get(region_id) if region_id else None
 
