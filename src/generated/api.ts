@@ -5,6 +5,7 @@ export const addTagTypes = [
   "children",
   "community",
   "messaging",
+  "villas",
   "health",
   "plans",
   "moderation",
@@ -180,6 +181,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["messaging"],
       }),
+      createCoordinatorApplication: build.mutation<
+        CreateCoordinatorApplicationApiResponse,
+        CreateCoordinatorApplicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coordinator-applications`,
+          method: "POST",
+          body: queryArg.newCoordinatorApplication,
+        }),
+        invalidatesTags: ["villas"],
+      }),
       listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
         query: () => ({ url: `/groups` }),
         providesTags: ["community"],
@@ -283,6 +295,10 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me/unread-counts` }),
         providesTags: ["notifications"],
+      }),
+      getOwnVillas: build.query<GetOwnVillasApiResponse, GetOwnVillasApiArg>({
+        query: () => ({ url: `/me/villas` }),
+        providesTags: ["villas"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
@@ -531,6 +547,40 @@ const injectedRtkApi = api
           invalidatesTags: ["moderation"],
         },
       ),
+      listCoordinatorApplications: build.query<
+        ListCoordinatorApplicationsApiResponse,
+        ListCoordinatorApplicationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/coordinator-applications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["villas"],
+      }),
+      approveCoordinatorApplication: build.mutation<
+        ApproveCoordinatorApplicationApiResponse,
+        ApproveCoordinatorApplicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/coordinator-applications/${queryArg.id}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      rejectCoordinatorApplication: build.mutation<
+        RejectCoordinatorApplicationApiResponse,
+        RejectCoordinatorApplicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/coordinator-applications/${queryArg.id}/reject`,
+          method: "POST",
+          body: queryArg.applicationRejection,
+        }),
+        invalidatesTags: ["villas"],
+      }),
       setMemberPlan: build.mutation<
         SetMemberPlanApiResponse,
         SetMemberPlanApiArg
@@ -583,6 +633,120 @@ const injectedRtkApi = api
           body: queryArg.unitFields,
         }),
         invalidatesTags: ["plans"],
+      }),
+      searchVillas: build.query<SearchVillasApiResponse, SearchVillasApiArg>({
+        query: (queryArg) => ({
+          url: `/villas`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            radius: queryArg.radius,
+          },
+        }),
+        providesTags: ["villas"],
+      }),
+      getVilla: build.query<GetVillaApiResponse, GetVillaApiArg>({
+        query: (queryArg) => ({ url: `/villas/${queryArg.id}` }),
+        providesTags: ["villas"],
+      }),
+      updateVilla: build.mutation<UpdateVillaApiResponse, UpdateVillaApiArg>({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.villaUpdate,
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      closeVilla: build.mutation<CloseVillaApiResponse, CloseVillaApiArg>({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      withdrawJoinRequest: build.mutation<
+        WithdrawJoinRequestApiResponse,
+        WithdrawJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/join-requests`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      listJoinRequests: build.query<
+        ListJoinRequestsApiResponse,
+        ListJoinRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/join-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["villas"],
+      }),
+      createJoinRequest: build.mutation<
+        CreateJoinRequestApiResponse,
+        CreateJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/join-requests`,
+          method: "POST",
+          body: queryArg.newJoinRequest,
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      approveJoinRequest: build.mutation<
+        ApproveJoinRequestApiResponse,
+        ApproveJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/join-requests/${queryArg.itemId}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      declineJoinRequest: build.mutation<
+        DeclineJoinRequestApiResponse,
+        DeclineJoinRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/join-requests/${queryArg.itemId}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      cancelMeeting: build.mutation<
+        CancelMeetingApiResponse,
+        CancelMeetingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/meetings/${queryArg.itemId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      putMeeting: build.mutation<PutMeetingApiResponse, PutMeetingApiArg>({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/meetings/${queryArg.itemId}`,
+          method: "PUT",
+          body: queryArg.meetingFields,
+        }),
+        invalidatesTags: ["villas"],
+      }),
+      removeVillaMember: build.mutation<
+        RemoveVillaMemberApiResponse,
+        RemoveVillaMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/villas/${queryArg.id}/members/${queryArg.itemId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["villas"],
       }),
     }),
     overrideExisting: false,
@@ -660,6 +824,11 @@ export type MarkConversationReadApiArg = {
   id: string;
   readPosition: ReadPosition;
 };
+export type CreateCoordinatorApplicationApiResponse =
+  /** status 201 Created */ CoordinatorApplication;
+export type CreateCoordinatorApplicationApiArg = {
+  newCoordinatorApplication: NewCoordinatorApplication;
+};
 export type ListGroupsApiResponse = /** status 200 OK */ GroupPage;
 export type ListGroupsApiArg = void;
 export type LeaveGroupApiResponse = unknown;
@@ -707,6 +876,8 @@ export type SetNotificationSettingsApiArg = {
 };
 export type GetUnreadCountsApiResponse = /** status 200 OK */ UnreadCounts;
 export type GetUnreadCountsApiArg = void;
+export type GetOwnVillasApiResponse = /** status 200 OK */ OwnVillas;
+export type GetOwnVillasApiArg = void;
 export type UploadMediaApiResponse = /** status 201 Created */ UploadedMedia;
 export type UploadMediaApiArg = {
   mediaUpload: MediaUpload;
@@ -831,6 +1002,22 @@ export type CreateReportApiResponse = /** status 201 Created */ ReportReceipt;
 export type CreateReportApiArg = {
   newReport: NewReport;
 };
+export type ListCoordinatorApplicationsApiResponse =
+  /** status 200 OK */ CoordinatorApplicationPage;
+export type ListCoordinatorApplicationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveCoordinatorApplicationApiResponse =
+  /** status 200 OK */ VillaDetail;
+export type ApproveCoordinatorApplicationApiArg = {
+  id: string;
+};
+export type RejectCoordinatorApplicationApiResponse = unknown;
+export type RejectCoordinatorApplicationApiArg = {
+  id: string;
+  applicationRejection: ApplicationRejection;
+};
 export type SetMemberPlanApiResponse = /** status 200 OK */ Account;
 export type SetMemberPlanApiArg = {
   id: string;
@@ -857,6 +1044,69 @@ export type PutUnitApiResponse = /** status 200 OK */ Unit;
 export type PutUnitApiArg = {
   id: string;
   unitFields: UnitFields;
+};
+export type SearchVillasApiResponse = /** status 200 OK */ VillaSearchPage;
+export type SearchVillasApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  lat?: number | null;
+  lng?: number | null;
+  radius?: number;
+};
+export type GetVillaApiResponse = /** status 200 OK */ VillaDetail;
+export type GetVillaApiArg = {
+  id: string;
+};
+export type UpdateVillaApiResponse = unknown;
+export type UpdateVillaApiArg = {
+  id: string;
+  villaUpdate: VillaUpdate;
+};
+export type CloseVillaApiResponse = unknown;
+export type CloseVillaApiArg = {
+  id: string;
+};
+export type WithdrawJoinRequestApiResponse = unknown;
+export type WithdrawJoinRequestApiArg = {
+  id: string;
+};
+export type ListJoinRequestsApiResponse = /** status 200 OK */ JoinRequestPage;
+export type ListJoinRequestsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateJoinRequestApiResponse =
+  /** status 201 Created */ JoinRequest;
+export type CreateJoinRequestApiArg = {
+  id: string;
+  newJoinRequest: NewJoinRequest;
+};
+export type ApproveJoinRequestApiResponse = unknown;
+export type ApproveJoinRequestApiArg = {
+  id: string;
+  itemId: string;
+};
+export type DeclineJoinRequestApiResponse = unknown;
+export type DeclineJoinRequestApiArg = {
+  id: string;
+  itemId: string;
+};
+export type CancelMeetingApiResponse = unknown;
+export type CancelMeetingApiArg = {
+  id: string;
+  itemId: string;
+};
+export type PutMeetingApiResponse = unknown;
+export type PutMeetingApiArg = {
+  id: string;
+  itemId: string;
+  meetingFields: MeetingFields;
+};
+export type RemoveVillaMemberApiResponse = unknown;
+export type RemoveVillaMemberApiArg = {
+  id: string;
+  itemId: string;
 };
 export type AchievementKey =
   | "first_record"
@@ -960,6 +1210,25 @@ export type MessagePage = {
 export type ReadPosition = {
   sentAt: string;
 };
+export type ApplicationStatus = "pending" | "approved" | "rejected";
+export type CoordinatorApplication = {
+  applicant: MemberSummary;
+  createdAt: string;
+  description: string;
+  experience: string;
+  id: string;
+  proposedName: string;
+  region: string | null;
+  regionId: string;
+  rejectionReason: string | null;
+  status: ApplicationStatus;
+};
+export type NewCoordinatorApplication = {
+  description: string;
+  experience: string;
+  proposedName: string;
+  regionId: string;
+};
 export type LocalizedText = {
   en: string;
   "pt-BR": string;
@@ -1043,6 +1312,23 @@ export type NotificationSettings = {
 export type UnreadCounts = {
   messageCount: number;
   notificationCount: number;
+};
+export type VillaRelation =
+  "none" | "pending" | "declined" | "member" | "coordinator";
+export type Villa = {
+  areaRadiusKm: number;
+  distanceKm: number | null;
+  geo: GeoPoint;
+  id: string;
+  memberCount: number;
+  name: string;
+  nextMeetingAt: string | null;
+  region: string | null;
+  relation: VillaRelation;
+};
+export type OwnVillas = {
+  application: CoordinatorApplication | null;
+  items: Villa[];
 };
 export type UploadedMedia = {
   path: string;
@@ -1192,6 +1478,41 @@ export type NewReport = {
   targetId: string;
   targetType: ReportTargetType;
 };
+export type CoordinatorApplicationPage = {
+  items: CoordinatorApplication[];
+  nextCursor: string | null;
+};
+export type MeetingDetails = {
+  address: string;
+  notes: string;
+  title: string;
+};
+export type Meeting = {
+  details: MeetingDetails | null;
+  id: string;
+  startsAt: string;
+};
+export type VillaStatus = "active" | "closed";
+export type VillaDetail = {
+  areaRadiusKm: number;
+  coordinator: MemberSummary;
+  description: string;
+  distanceKm: number | null;
+  geo: GeoPoint;
+  id: string;
+  meetings: Meeting[];
+  memberCount: number;
+  members: MemberSummary[] | null;
+  name: string;
+  nextMeetingAt: string | null;
+  region: string | null;
+  regionId: string;
+  relation: VillaRelation;
+  status: VillaStatus;
+};
+export type ApplicationRejection = {
+  reason: string;
+};
 export type PlanUpdate = {
   planEndsAt?: string | null;
   planStatus: PlanStatus;
@@ -1263,6 +1584,43 @@ export type UnitFields = {
   subject: Subject;
   title: string;
 };
+export type VillaSearchPage = {
+  center: GeoPoint;
+  items: Villa[];
+  nextCursor: string | null;
+};
+export type AreaCenter = {
+  lat: number;
+  lng: number;
+};
+export type VillaUpdate = {
+  areaRadiusKm: number;
+  description: string;
+  geo: AreaCenter;
+  name: string;
+  regionId: string;
+};
+export type JoinRequestStatus = "pending" | "approved" | "declined";
+export type JoinRequest = {
+  createdAt: string;
+  id: string;
+  introduction: string;
+  member: MemberSummary;
+  status: JoinRequestStatus;
+};
+export type JoinRequestPage = {
+  items: JoinRequest[];
+  nextCursor: string | null;
+};
+export type NewJoinRequest = {
+  introduction?: string;
+};
+export type MeetingFields = {
+  address: string;
+  notes?: string;
+  startsAt: string;
+  title: string;
+};
 export const {
   useListAchievementsQuery,
   useGetPublisherInfoQuery,
@@ -1282,6 +1640,7 @@ export const {
   useGetConversationQuery,
   useListMessagesQuery,
   useMarkConversationReadMutation,
+  useCreateCoordinatorApplicationMutation,
   useListGroupsQuery,
   useLeaveGroupMutation,
   useJoinGroupMutation,
@@ -1295,6 +1654,7 @@ export const {
   useGetNotificationSettingsQuery,
   useSetNotificationSettingsMutation,
   useGetUnreadCountsQuery,
+  useGetOwnVillasQuery,
   useUploadMediaMutation,
   useGetMediaQuery,
   useGetMemberQuery,
@@ -1322,10 +1682,25 @@ export const {
   usePutRecordMutation,
   useSearchRegionsQuery,
   useCreateReportMutation,
+  useListCoordinatorApplicationsQuery,
+  useApproveCoordinatorApplicationMutation,
+  useRejectCoordinatorApplicationMutation,
   useSetMemberPlanMutation,
   usePullChangesQuery,
   usePushChangesMutation,
   useListUnitsQuery,
   useDeleteUnitMutation,
   usePutUnitMutation,
+  useSearchVillasQuery,
+  useGetVillaQuery,
+  useUpdateVillaMutation,
+  useCloseVillaMutation,
+  useWithdrawJoinRequestMutation,
+  useListJoinRequestsQuery,
+  useCreateJoinRequestMutation,
+  useApproveJoinRequestMutation,
+  useDeclineJoinRequestMutation,
+  useCancelMeetingMutation,
+  usePutMeetingMutation,
+  useRemoveVillaMemberMutation,
 } = injectedRtkApi;
