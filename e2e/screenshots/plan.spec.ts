@@ -35,7 +35,7 @@ test('plan views', async ({ page }) => {
   await pressButton(page, 'Unlink the planned item');
   await pressButton(page, 'Link a planned item');
   await captureScreen(page, 'plan-link-item');
-  await pressRow(page, 'Equivalent fractions');
+  await page.getByRole('radio', { name: 'Equivalent fractions' }).click();
   await pressButton(page, 'Close');
   await openTab(page, 'Month');
   await captureScreen(page, 'plan-month');

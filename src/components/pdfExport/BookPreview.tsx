@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spacing } from '../../config/layout';
@@ -13,6 +14,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const PAPER_RADIUS = 8;
 
@@ -87,8 +89,10 @@ function Cover({ book }: { book: Book }) {
   );
 }
 
+/** Opens its record, so that a typo can be fixed before sharing. */
 function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: boolean }) {
   const { record } = props;
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { format } = useDateFormatter();
   const styles = useStyles();
@@ -106,7 +110,11 @@ function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: b
           {format(record.date, 'monthYear')}
         </Text>
       )}
-      <Row testID="export-entry" gap={spacing.gap} align="flex-start">
+      <Touchable
+        testID="export-entry"
+        onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
+        style={styles.record}
+      >
         <Column fills gap={1}>
           <Text variant="caption" weight="regular" color="secondaryText">
             {format(record.date, 'shortDayMonth')} · {t(`subjects.${record.subject}`)}
@@ -121,7 +129,7 @@ function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: b
         {record.photoPath && (
           <Photo photoPath={record.photoPath} size="thumbnail" style={styles.photo} />
         )}
-      </Row>
+      </Touchable>
     </View>
   );
 }
@@ -152,6 +160,7 @@ const useStyles = createStyles((colors) => ({
   subjectName: { width: '32%' },
   subjectCount: { minWidth: 26, textAlign: 'right' },
   entry: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  record: { flexDirection: 'row', gap: spacing.gap },
   month: {
     paddingTop: spacing.gutter,
     paddingBottom: 4,

@@ -49,8 +49,13 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: PlanEntry }) 
               color={isOverdue ? 'danger' : 'secondaryText'}
               numberOfLines={3}
             >
-              {[stepLabel, unit.title, child.name, overdueLabel].filter(Boolean).join(' · ')}
+              {stepLabel} · {unit.title} · {child.name}
             </Text>
+            {overdueLabel && (
+              <Text variant="metadata" weight="medium" color="danger">
+                {overdueLabel}
+              </Text>
+            )}
             <FailedSyncTag entityId={item.id} />
           </Column>
           {status === 'done' ? (

@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { radii, sizes } from '../../config/layout';
+import { View } from 'react-native';
+import { radii, sizes, spacing } from '../../config/layout';
 import { getWeekRange } from '../../domain/dateRanges';
 import { getWeekday, listDates } from '../../domain/plan/calendar';
 import { STEPS } from '../../domain/plan/entries';
@@ -59,7 +60,7 @@ export function StepField<Values extends FieldValues, Output>(props: ControlProp
       label={t(allowsMultiple ? 'plan.form.steps' : 'plan.form.step')}
       errorCode={fieldState.error?.message}
     >
-      <Row wraps style={styles.chips}>
+      <View style={styles.chips}>
         {STEPS.map((step) => (
           <Chip
             key={step}
@@ -69,7 +70,7 @@ export function StepField<Values extends FieldValues, Output>(props: ControlProp
             onPress={() => field.onChange(allowsMultiple ? toggleValue(value, step) : step)}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 }
@@ -131,7 +132,7 @@ export function LessonTitlesField<Values extends FieldValues, Output>(
 }
 
 const useStyles = createStyles((colors) => ({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.smallGap },
   weekday: {
     flex: 1,
     alignItems: 'center',

@@ -47,7 +47,7 @@ function Preview<Item>({ summary, items, describeItem }: PreviewProps<Item>) {
 
 export function MovePreview({ moves }: { moves: Move[] }) {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useDateFormatter();
+  const { format } = useDateFormatter();
   return (
     <Preview
       summary={t('plan.moveSummary', { count: moves.length })}
@@ -56,8 +56,8 @@ export function MovePreview({ moves }: { moves: Move[] }) {
         title: lesson.title,
         subtitle: `${t(`plan.steps.${item.step}`)} · ${child.name}`,
         detail: t('plan.moveDates', {
-          from: formatRelativeDate(item.dueDate),
-          to: formatRelativeDate(dueDate),
+          from: format(item.dueDate, 'shortWeekdayDayMonth'),
+          to: format(dueDate, 'shortWeekdayDayMonth'),
         }),
       })}
     />

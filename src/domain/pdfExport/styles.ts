@@ -30,7 +30,7 @@ h1, h2, h3, b { font-weight: 600; }
 .cover { page-break-after: always; }
 .hero {
   display: flex; flex-direction: column; align-items: center; justify-content: center;
-  height: 370pt; padding: 28pt; border-radius: 18pt; text-align: center; color: ${brandColors.text};
+  height: 390pt; padding: 28pt; border-radius: 18pt; text-align: center; color: ${brandColors.text};
   background: linear-gradient(135deg, ${brandColors.gradient.join(', ')});
 }
 .hero svg { width: 68pt; height: 68pt; margin-bottom: 18pt; }

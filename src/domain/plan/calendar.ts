@@ -1,4 +1,4 @@
-/** School-day arithmetic. It counts days since the epoch, which is much faster than date-fns. */
+/** School-day arithmetic. Its loops count days since the epoch, and format only the result. */
 import { MAX_DATE } from '../../config/limits';
 import type { DateRange } from '../dates';
 import type { Fields } from '../entities';

@@ -66,13 +66,20 @@ export function postponeEntries(
   );
 }
 
-/** The postponement that makes the plan resume today from the item due on `firstOverdueDate`. */
+/**
+ * The postponement that resumes the plan today from the first of `overdueEntries`, which are
+ * oldest first. It is for one child when only that child is behind.
+ */
 export function suggestPostponement(
-  childId: string | null,
-  firstOverdueDate: string,
+  overdueEntries: PlanEntry[],
   today: string,
   periods: DaysOff[],
 ): Postponement {
+  const [firstChildId = null, ...otherChildIds] = new Set(
+    overdueEntries.map(({ item }) => item.childId),
+  );
+  const childId = otherChildIds.length === 0 ? firstChildId : null;
+  const firstOverdueDate = overdueEntries[0]?.item.dueDate ?? today;
   const missedDayCount = countSchoolDays(buildCalendar(periods, childId), {
     startDate: shiftDate(firstOverdueDate, 1),
     endDate: shiftDate(today, -1),

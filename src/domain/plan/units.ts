@@ -8,7 +8,8 @@ import { buildLineSchema, buildRequiredSchema } from '../validation';
 import { isPending, type PlanEntry } from './entries';
 import { MAX_SERIES_ITEM_COUNT } from './scheduling';
 
-const LIST_MARKER = /^([-–—*•·▪◦]|\d{1,4}[.)]|\d{1,4} [-–—])( |$)/;
+/** A bullet, "1.", "1)" or "1 -". The last is a subtraction when a digit follows. */
+const LIST_MARKER = /^([-–—*•·▪◦]|\d{1,4}[.)]|\d{1,4} [-–—](?! \d))( |$)/;
 
 /** One title a line, without the bullets or numbers of a pasted list. */
 export function parseLessonTitles(text: string): string[] {

@@ -31,7 +31,7 @@ export function useOpenEntry() {
 
 export function useMoveEntries() {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useDateFormatter();
+  const { format } = useDateFormatter();
   const saveWithUndo = useSaveWithUndo();
 
   const [moveEntries] = useAction(async (entries: PlanEntry[], dueDate: string) => {
@@ -39,7 +39,7 @@ export function useMoveEntries() {
       .filter(({ item }) => item.dueDate !== dueDate)
       .map((entry) => ({ entry, dueDate }));
     if (moves.length === 0) return;
-    const date = formatRelativeDate(dueDate);
+    const date = format(dueDate, 'shortWeekdayDayMonth');
     await saveWithUndo(buildMoveUpdates(moves), t('plan.movedTo', { count: moves.length, date }));
   });
   return moveEntries;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../components/ui/ActionSheet';
 import type { PlanEntry } from '../../domain/plan/entries';
 import { suggestPostponement } from '../../domain/plan/rescheduling';
-import { selectPlanIndex } from '../../store/planSelectors';
+import { selectPeriods } from '../../store/planSelectors';
 import { useAppSelector } from '../useStore';
 import { useToday } from '../useToday';
 import { useMoveEntries } from './usePlanActions';
@@ -14,15 +14,14 @@ export function useRescheduleActions(overdueEntries: PlanEntry[]) {
   const navigation = useNavigation();
   const today = useToday();
   const moveEntries = useMoveEntries();
-  const { childId, periods } = useAppSelector(selectPlanIndex);
-  const firstDate = overdueEntries[0]?.item.dueDate ?? today;
+  const periods = useAppSelector(selectPeriods);
 
   const resumeAction: SheetAction = {
     label: t('plan.tools.resume'),
     subtitle: t('plan.tools.resumeHint'),
     icon: 'play-forward-outline',
     onPress: () =>
-      navigation.navigate('Postpone', suggestPostponement(childId, firstDate, today, periods)),
+      navigation.navigate('Postpone', suggestPostponement(overdueEntries, today, periods)),
   };
   const moveOverdueAction: SheetAction = {
     label: t('plan.tools.moveOverdue'),
