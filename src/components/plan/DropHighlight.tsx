@@ -9,16 +9,15 @@ export interface DropTargetProps {
 }
 
 /** Outlines its parent while a dragged item is over that day. */
-export function DropHighlight({ dayIndex, dropIndex }: DropTargetProps) {
+export function DropHighlight({ dayIndex, dropIndex, inset }: DropTargetProps & { inset: number }) {
   const styles = useStyles();
   const visibility = useAnimatedStyle(() => ({ opacity: dropIndex.get() === dayIndex ? 1 : 0 }));
-  return <Animated.View style={[styles.highlight, visibility]} />;
+  return <Animated.View style={[styles.highlight, { inset }, visibility]} />;
 }
 
 const useStyles = createStyles((colors) => ({
   highlight: {
     position: 'absolute',
-    inset: -2,
     pointerEvents: 'none',
     borderRadius: radii.button,
     borderWidth: 2,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../config/layout';
 import { useToday } from '../../hooks/useToday';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
@@ -33,7 +32,7 @@ export function PeriodNavigator(props: PeriodNavigatorProps) {
         variant="cardTitle"
         isCentered
         maxFontSizeMultiplier={1.4}
-        style={[styles.title, !holdsToday && styles.balancedTitle]}
+        style={styles.title}
       >
         {title}
       </Text>
@@ -59,5 +58,4 @@ export function PeriodNavigator(props: PeriodNavigatorProps) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  balancedTitle: { paddingLeft: sizes.touchTarget },
 });

@@ -48,7 +48,7 @@ export function WeekColumn(props: WeekColumnProps) {
           ))}
           <AddItemButton date={day.date} />
         </ScrollView>
-        <DropHighlight {...dropTarget} />
+        <DropHighlight {...dropTarget} inset={-3} />
       </View>
     </View>
   );

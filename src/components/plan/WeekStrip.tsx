@@ -65,7 +65,7 @@ export function WeekStrip({ days, stripRef, dropIndex, ...selection }: WeekStrip
                 </Text>
                 <View style={[styles.dot, day.status && styles[isToday ? 'today' : day.status]]} />
               </DayCell>
-              <DropHighlight dayIndex={dayIndex} dropIndex={dropIndex} />
+              <DropHighlight dayIndex={dayIndex} dropIndex={dropIndex} inset={0} />
             </View>
           );
         })}
