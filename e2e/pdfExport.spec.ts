@@ -1,19 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import { buildRecordFields } from '../dev/testing/fields';
 import { shiftDate } from '../src/domain/dates';
-import { API_URL, createRecord } from './support/api';
-import { expect, getText, pressButton, test } from './support/app';
-import { createFamily, openAppAtFixedTime, readPrintedHtml } from './support/plan';
+import { createRecord } from './support/api';
+import { choosePhoto, expect, getText, pressButton, test } from './support/app';
+import {
+  createRecords,
+  drawPhoto,
+  openExport,
+  readPrintedHtml,
+  uploadPhoto,
+} from './support/pdfExport';
+import { createFamily, openAppAtFixedTime } from './support/plan';
+import { fillNewRecord } from './support/records';
 
 const MAX_DOCUMENT_BYTES = 15_000_000;
 const SUBJECTS = ['portuguese', 'math', 'science', 'portuguese', 'history', 'geography', 'art'];
 const SENTENCE = 'Medimos os três copos, e o da janela já tem 9 cm de altura. ';
-
-async function openExport(page, member) {
-  await openAppAtFixedTime(page, member);
-  await pressButton(page, 'Export PDF');
-}
 
 test('the preview lists three records in date order', async ({ page }) => {
   const { member, child } = await createFamily();
@@ -69,49 +69,46 @@ for (const timezoneId of ['America/Rio_Branco', 'America/Sao_Paulo', 'Asia/Tokyo
   });
 }
 
-/** Hundreds of overlapping shapes, which compress about as badly as a cluttered photograph. */
-async function drawPhoto(page, seed) {
-  const base64 = await page.evaluate((initialState) => {
-    let state = initialState + 1;
-    const drawNumber = (limit) => (state = (state * 48_271) % 2_147_483_647) % limit;
-    const [width, height] = initialState % 3 === 0 ? [240, 320] : [320, 240];
-    const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    const context = canvas.getContext('2d');
-    for (let size = 400; size > 2; size *= 0.996) {
-      context.fillStyle = `hsl(${drawNumber(160)} 45% ${20 + drawNumber(65)}%)`;
-      context.fillRect(drawNumber(width) - size / 2, drawNumber(height) - size / 2, size, size);
-    }
-    return canvas.toDataURL('image/jpeg', 0.9).split(',')[1];
-  }, seed);
-  return new Blob([Buffer.from(base64, 'base64')], { type: 'image/jpeg' });
+/** Inserts an EXIF segment whose only tag is orientation 6: rotate a quarter turn clockwise. */
+function addOrientationTag(jpeg) {
+  const tiff = '4d4d002a00000008' + '0001' + '011200030000000100060000' + '00000000';
+  const segment = Buffer.from(`ffe10022457869660000${tiff}`, 'hex');
+  return Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2)]);
 }
 
-async function uploadPhoto(member, photo) {
-  const body = new FormData();
-  body.append('file', photo, 'photo.jpg');
-  const headers = { Authorization: `Bearer ${member.tokens.accessToken}` };
-  const response = await fetch(`${API_URL}/media`, { method: 'POST', headers, body });
-  expect(response.ok).toBe(true);
-  return (await response.json()).path;
-}
+test('a photo taken sideways while offline is upright in the document', async ({
+  page,
+  context,
+}) => {
+  const buffer = addOrientationTag(await drawPhoto(page, 1, { width: 4000, height: 3000 }));
+  await openAppAtFixedTime(page, (await createFamily()).member);
+  await fillNewRecord(page, 'The beans sprouted');
+  await context.setOffline(true);
+  await choosePhoto(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await pressButton(page, 'Save record');
+  await pressButton(page, 'Export PDF');
+
+  await pressButton(page, 'Share or save PDF');
+
+  const document = await context.newPage();
+  await document.setContent(await readPrintedHtml(page));
+  await expect(document.locator('img')).toHaveJSProperty('naturalWidth', 225);
+  await expect(document.locator('img')).toHaveJSProperty('naturalHeight', 300);
+});
 
 async function createRecordsWithPhotos(page, member, child, recordCount) {
-  const mutations = [];
+  const records = [];
   for (let index = 0; index < recordCount; index++) {
-    const fields = buildRecordFields(child.id, {
+    const size = index % 3 === 0 ? { width: 240, height: 320 } : { width: 320, height: 240 };
+    records.push({
       title: `Record ${index + 1}`,
       date: shiftDate('2027-02-01', Math.floor(index / 2)),
       subject: SUBJECTS[index % SUBJECTS.length],
-      body: SENTENCE.repeat(index === 7 ? 80 : 1 + (index % 9)).trim(),
-      photoPath: await uploadPhoto(member, await drawPhoto(page, index)),
+      body: SENTENCE.repeat(index === 7 ? 83 : 1 + (index % 9)).trim(),
+      photoPath: await uploadPhoto(member, await drawPhoto(page, index, size)),
     });
-    const ids = { id: randomUUID(), entityId: randomUUID() };
-    const updatedAt = new Date().toISOString();
-    mutations.push({ ...ids, collection: 'records', operation: 'upsert', updatedAt, fields });
   }
-  while (mutations.length > 0) {
-    await member.request('POST', '/sync', { mutations: mutations.splice(0, 200) });
-  }
+  await createRecords(member, child, records);
 }
 
 test('500 records with photos print to less than 15 MB', async ({ page, context }, testInfo) => {
@@ -124,7 +121,6 @@ test('500 records with photos print to less than 15 MB', async ({ page, context 
   await pressButton(page, 'Share or save PDF');
 
   const html = await readPrintedHtml(page);
-  await writeFile(testInfo.outputPath('book.html'), html);
   const document = await context.newPage();
   await document.setContent(html);
   const pdf = await document.pdf({

@@ -1,6 +1,5 @@
 import { API_URL, getSeedMember } from '../support/api';
 import {
-  chooseDate,
   chooseOption,
   expect,
   getField,
@@ -104,18 +103,6 @@ test('a finished day, offline', async ({ page, context }) => {
   await context.setOffline(true);
   await pressButton(page, 'Complete all');
   await captureScreen(page, 'plan-today-done');
-});
-
-test('PDF export', async ({ page }) => {
-  await openApp(page, await getSeedMember('member'));
-  await pressButton(page, 'Export PDF');
-  await captureScreen(page, 'pdf-export');
-  await pressRow(page, 'School year');
-  await captureScreen(page, 'pdf-export-period');
-  await chooseDate(page, 'From', '2020-01-01');
-  await chooseDate(page, 'To', '2020-01-31');
-  await pressButton(page, 'Use these dates');
-  await captureScreen(page, 'pdf-export-empty');
 });
 
 test.describe('in Portuguese', () => {

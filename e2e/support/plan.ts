@@ -69,9 +69,3 @@ export async function dragItem(page, item, point) {
   await expect(page.getByTestId('dragged-item')).toBeVisible();
   await page.mouse.move(point.x, point.y, { steps: 8 });
 }
-
-/** The HTML that the preview's printer last sent to the print dialog. */
-export async function readPrintedHtml(page) {
-  const uri = await page.locator('#print-frame').getAttribute('src', { timeout: 100_000 });
-  return page.evaluate(async (source) => (await fetch(source)).text(), uri);
-}

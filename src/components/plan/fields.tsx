@@ -13,8 +13,10 @@ import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { selectActiveChildren } from '../../store/entitySelectors';
 import { ChildSelector } from '../children/ChildSelector';
+import { useSubjectOptions } from '../subjects';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
+import { SelectField } from '../ui/SelectField';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextField, type ControlProps } from '../ui/TextField';
@@ -46,6 +48,13 @@ export function ChildScopeField<Values extends FieldValues, Output>(
 ) {
   const { field } = useController(props);
   return <ChildFilter value={field.value} onChange={field.onChange} />;
+}
+
+export function SubjectField<Values extends FieldValues, Output>(
+  props: ControlProps<Values, Output>,
+) {
+  const { t } = useTranslation();
+  return <SelectField {...props} label={t('records.form.subject')} options={useSubjectOptions()} />;
 }
 
 /** One step, or several when the field's value is an array. */

@@ -13,6 +13,11 @@ import { useAppSelector } from '../useStore';
 
 const DEFAULT_SERIES_DAY_COUNT = 27;
 
+/** Four weeks, on the weekday of `dueDate`. */
+function suggestSeries(dueDate: string) {
+  return { weekdays: [getWeekday(dueDate)], endDate: shiftDate(dueDate, DEFAULT_SERIES_DAY_COUNT) };
+}
+
 function buildInitialValues(state: RootState, params: PlanItemEditorParams): ItemFormValues {
   const { planItems, lessons, units } = selectTables(state);
   const item = planItems[params.itemId ?? ''];
@@ -29,8 +34,7 @@ function buildInitialValues(state: RootState, params: PlanItemEditorParams): Ite
     step: item?.step ?? 'theory',
     dueDate,
     repeats: params.repeats ?? false,
-    weekdays: [getWeekday(dueDate)],
-    endDate: shiftDate(dueDate, DEFAULT_SERIES_DAY_COUNT),
+    ...suggestSeries(dueDate),
   };
 }
 
@@ -39,7 +43,7 @@ export function useItemForm(params: PlanItemEditorParams) {
   const { store } = useRuntime();
   const [defaultValues] = useState(() => buildInitialValues(store.getState(), params));
   const form = useForm({ resolver: zodResolver(itemFormSchema), defaultValues, mode: 'onChange' });
-  const { control, setValue } = form;
+  const { control, setValue, trigger } = form;
   const [childId, unitId, lessonId] = useWatch({
     control,
     name: ['childId', 'unitId', 'lessonId'],
@@ -60,6 +64,17 @@ export function useItemForm(params: PlanItemEditorParams) {
     if (validUnitId !== unitId) setValue('unitId', validUnitId);
     if (validLessonId !== lessonId) setValue('lessonId', validLessonId);
   }, [lessonId, setValue, unitId, validLessonId, validUnitId]);
+
+  // The series follows the date until Repeat is turned on. From then on it is the user's choice.
+  const [dueDate, repeats] = useWatch({ control, name: ['dueDate', 'repeats'] });
+  useEffect(() => {
+    if (!repeats) {
+      const { weekdays, endDate } = suggestSeries(dueDate);
+      setValue('weekdays', weekdays);
+      setValue('endDate', endDate);
+    }
+    void trigger(['weekdays', 'endDate']);
+  }, [dueDate, repeats, setValue, trigger]);
 
   return {
     form,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChildField, StepField, WeekdayField } from '../../components/plan/fields';
+import { ChildField, StepField, SubjectField, WeekdayField } from '../../components/plan/fields';
 import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
 import { SeriesSummary } from '../../components/plan/previews';
-import { SUBJECT_ICONS, useSubjectOptions } from '../../components/subjects';
+import { SUBJECT_ICONS } from '../../components/subjects';
 import { Button } from '../../components/ui/Button';
 import { CheckboxField } from '../../components/ui/CheckboxField';
 import { DateField } from '../../components/ui/DateField';
@@ -34,7 +34,6 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
   const { itemId } = route.params;
   const { t } = useTranslation();
   const saveWithUndo = useSaveWithUndo();
-  const subjectOptions = useSubjectOptions();
   const periods = useAppSelector(selectPeriods);
   const planItems = useAppSelector((state) => selectTables(state).planItems);
   const [original] = useState(planItems[itemId ?? '']);
@@ -87,12 +86,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
       )}
       {hasNewUnit && (
         <>
-          <SelectField
-            control={control}
-            name="subject"
-            label={t('records.form.subject')}
-            options={subjectOptions}
-          />
+          <SubjectField control={control} name="subject" />
           <TextField
             control={control}
             name="unitTitle"

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildChildFields } from '../../../dev/testing/fields';
 import { addUnit } from '../../../dev/testing/plan';
 import {
@@ -174,6 +174,37 @@ describe('rescheduling', () => {
     expect(await listSynced(app, 'planItems', 'dueDate')).toEqual(['2027-03-10', '2027-03-12']);
   });
 
+  test('3,000 items postponed offline are still postponed after a restart', async () => {
+    const titles = Array.from({ length: 3000 }, (_, index) => [`Lesson ${index}`, '2027-03-10']);
+    const app = await openPlan(Object.fromEntries(titles));
+    await act(async () => app.services.connectivity.setOnline(false));
+    await openTool('Postpone the plan');
+    await pressControl('Postpone');
+    await screen.findByText('3000 items postponed');
+
+    await screen.unmountAsync();
+    await advanceTime(10);
+    renderApp(app);
+    await pressControl('Plan', 'tab');
+    await pressControl('Month', 'tab');
+
+    expect(await screen.findByLabelText('Thursday 11 March, 3000 items')).toBeOnTheScreen();
+  });
+
+  test('a postponement that cannot be stored shows an error and moves nothing', async () => {
+    const app = await openPlan({ One: '2027-03-10', Two: '2027-03-10' });
+    await openTool('Postpone the plan');
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    app.services.keyValueStorage.failsWrites = true;
+
+    await pressControl('Postpone');
+
+    expect(await screen.findByText(/Your phone could not store this/)).toBeOnTheScreen();
+    app.services.keyValueStorage.failsWrites = false;
+    expect(await listSynced(app, 'planItems', 'dueDate')).toEqual(['2027-03-10', '2027-03-10']);
+    consoleError.mockRestore();
+  });
+
   test('picking up after missed days keeps the lessons in order', async () => {
     const app = await openPlan({ One: '2027-03-08', Two: '2027-03-09', Three: '2027-03-11' });
 
@@ -291,6 +322,16 @@ describe('repeating on Wednesdays', () => {
     await advanceTime(UNDO_HOLD_MS);
     expect(app.api.syncServer.pull(0).deletions).toHaveLength(4);
   });
+});
+
+test('Repeat suggests four weeks on the weekday of the chosen date', async () => {
+  await openPlan({ Copywork: null });
+  await pressControl(/^Add to/);
+  await chooseDate('Date', '2027-06-04');
+
+  await pressControl('Repeat every week', 'checkbox');
+
+  expect(await screen.findByText('4 items · 4 Jun – 25 Jun 2027')).toBeOnTheScreen();
 });
 
 describe('editing an item', () => {

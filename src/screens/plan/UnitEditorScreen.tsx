@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChildField, LessonTitlesField } from '../../components/plan/fields';
+import { ChildField, LessonTitlesField, SubjectField } from '../../components/plan/fields';
 import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
-import { useSubjectOptions } from '../../components/subjects';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
-import { SelectField } from '../../components/ui/SelectField';
 import { TextField } from '../../components/ui/TextField';
 import { useToast } from '../../components/ui/Toast';
 import { MAX_TITLE_LENGTH } from '../../config/limits';
@@ -26,7 +24,6 @@ export function UnitEditorScreen({ navigation, route }: ScreenProps<'UnitEditor'
   const { t } = useTranslation();
   const toast = useToast();
   const { sync } = useRuntime();
-  const subjectOptions = useSubjectOptions();
   const filteredChildId = useAppSelector(selectPlanChildId);
   const unit = useAppSelector((state) => selectTables(state).units[unitId ?? '']);
   const [original] = useState(unit);
@@ -64,12 +61,7 @@ export function UnitEditorScreen({ navigation, route }: ScreenProps<'UnitEditor'
       footer={<Button label={t('plan.units.save')} onPress={submit} isLoading={isSubmitting} />}
     >
       {!original && <ChildField control={control} name="childId" />}
-      <SelectField
-        control={control}
-        name="subject"
-        label={t('records.form.subject')}
-        options={subjectOptions}
-      />
+      <SubjectField control={control} name="subject" />
       <TextField
         control={control}
         name="title"
