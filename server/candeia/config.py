@@ -1,8 +1,9 @@
+import re
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings
 
 
@@ -19,6 +20,15 @@ class Settings(BaseSettings):
     privacy_url: str
     publisher_time_zone: ZoneInfo = ZoneInfo("America/Sao_Paulo")
     auth_address_rate_limit: str = "60/minute;600/hour"
+    home_method_module_pattern: re.Pattern[str] = re.compile(
+        r"home method|metodo (do lar|de casa|da casa|em casa|caseiro|domestico|domiciliar)"
+    )
+    """Searched for in each module's name, in lower case and without accents."""
+    assistant_model_url: HttpUrl | None = None
+    assistant_model_name: str = "default"
+    assistant_model_api_key: SecretStr | None = None
+    # The upper bound is below the app's timeout, so the app never abandons a counted request.
+    assistant_model_timeout_seconds: float = Field(default=30, gt=0, le=50)
 
 
 def get_settings() -> Settings:
