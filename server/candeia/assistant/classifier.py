@@ -1,0 +1,127 @@
+"""Predicts the subject of a day's account, from the bundled examples and the imported library."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cache, lru_cache
+from itertools import pairwise
+from pathlib import Path
+from threading import Lock
+
+import numpy as np
+from gevent import get_hub
+from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.naive_bayes import ComplementNB
+
+from candeia.library.index import LibraryIndex
+from candeia.library.terms import split_content_words, split_words, stem_word
+from candeia.records.models import Subject
+from candeia.schemas import Language
+
+EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
+NGRAM_LENGTH = 5
+NGRAM_WEIGHT = 0.5
+SMOOTHING = 0.3
+# Meals, games and errands are also the setting of lessons, so they count for less.
+OTHER_SUBJECT_WEIGHT = 0.7
+# Bounds the training time, and keeps a large library from outweighing parents' own vocabulary.
+MAX_LESSONS_PER_SUBJECT = 60
+MAX_SENTENCES_PER_LESSON = 10
+
+
+@dataclass(frozen=True)
+class Example:
+    text: str
+    language: Language
+    subject: Subject
+
+
+class SubjectClassifier:
+    """Complement naive Bayes over TF-IDF of words, stems, stem pairs and character n-grams."""
+
+    def __init__(self, examples: list[Example]) -> None:
+        vectorizer = TfidfVectorizer(analyzer=list, binary=True)
+        matrix = vectorizer.fit_transform(_extract_features(e.text, e.language) for e in examples)
+        model = ComplementNB(alpha=SMOOTHING).fit(matrix, [e.subject.value for e in examples])
+        self._subjects = [Subject(label) for label in model.classes_]
+        self._feature_indexes: dict[str, int] = vectorizer.vocabulary_
+
+        # Centring makes a weight the evidence for one subject against the typical one.
+        weights = model.feature_log_prob_ - np.median(model.feature_log_prob_, axis=0)
+        weights[self._subjects.index(Subject.OTHER)] *= OTHER_SUBJECT_WEIGHT
+        is_ngram = np.char.startswith(vectorizer.get_feature_names_out().astype(str), "#")
+        self._weights = (weights * vectorizer.idf_ * np.where(is_ngram, NGRAM_WEIGHT, 1)).T
+
+    def predict_subject(self, text: str, language: Language, child_names: list[str]) -> Subject:
+        # A child named Rosa or Victoria says nothing about the subject.
+        name_words = set(split_words(" ".join(child_names)))
+        scores = self.score_subjects(
+            " ".join(word for word in split_words(text) if word not in name_words), language
+        )
+        return max(scores, key=scores.__getitem__) if any(scores.values()) else Subject.OTHER
+
+    def score_subjects(self, text: str, language: Language) -> dict[Subject, float]:
+        indexes = {self._feature_indexes.get(name) for name in _extract_features(text, language)}
+        scores = self._weights[sorted(index for index in indexes if index is not None)].sum(axis=0)
+        return dict(zip(self._subjects, scores.tolist(), strict=True))
+
+
+_training_lock = Lock()
+
+
+def load_classifier(index: LibraryIndex) -> SubjectClassifier:
+    with _training_lock:
+        return _train_classifier(index)
+
+
+@lru_cache(maxsize=1)
+def _train_classifier(index: LibraryIndex) -> SubjectClassifier:
+    examples = [*_read_bundled_examples(), *_collect_library_examples(index)]
+    classifier: SubjectClassifier = get_hub().threadpool.apply(SubjectClassifier, (examples,))
+    return classifier
+
+
+def _read_examples_file(language: Language, name: str) -> str:
+    return (EXAMPLES_DIRECTORY / language / f"{name}.txt").read_text(encoding="utf-8")
+
+
+def _read_bundled_examples() -> Iterator[Example]:
+    """Each line of `LANGUAGE/SUBJECT.txt` is one account, or phrases separated by semicolons."""
+    for language in Language:
+        for subject in Subject:
+            for text in _read_examples_file(language, subject).replace(";", "\n").splitlines():
+                yield Example(text, language, subject)
+
+
+@cache
+def _read_neutral_words(language: Language) -> frozenset[str]:
+    """Words for who, when, where and how it went, which an account of any subject can hold."""
+    return frozenset(split_words(_read_examples_file(language, "neutral")))
+
+
+def _collect_library_examples(index: LibraryIndex) -> Iterator[Example]:
+    for language_index in index.language_indexes:
+        language = language_index.language
+        for subject in Subject:
+            lessons = [
+                lesson
+                for lesson in language_index.lessons
+                if lesson.item.subject is subject and not lesson.is_home_method
+            ]
+            for lesson in lessons[:: len(lessons) // MAX_LESSONS_PER_SUBJECT + 1]:
+                yield Example(f"{lesson.item.lesson_title} {lesson.item.module}", language, subject)
+                sentences = lesson.sentences[:MAX_SENTENCES_PER_LESSON]
+                yield Example(" ".join(sentence.text for sentence in sentences), language, subject)
+
+
+def _extract_features(text: str, language: Language) -> list[str]:
+    all_words = split_content_words(text, language)
+    # Pairs keep neutral words, since "first world war" and "tell time" need theirs.
+    pairs = [" ".join(pair) for pair in pairwise(stem_word(word, language) for word in all_words)]
+    words = [word for word in all_words if word not in _read_neutral_words(language)]
+    ngrams = [
+        f"#{padded_word[start : start + NGRAM_LENGTH]}"
+        for padded_word in (f" {word} " for word in words)
+        for start in range(len(padded_word) - NGRAM_LENGTH + 1)
+    ]
+    stems = [stem_word(word, language) for word in words]
+    return [*stems, *(f"={word}" for word in words), *pairs, *ngrams]

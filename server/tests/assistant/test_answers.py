@@ -1,0 +1,66 @@
+from tests.support.assistant import ask_question, get_cited_titles, get_history
+from tests.support.library import build_lesson, grant_lessons, import_owned_files
+
+FILES = {
+    "seeds.md": build_lesson(
+        "Seeds come in many sizes.\n\n## Sprouting\n\nA seed sprouts when it gets water and "
+        "warmth. The root comes out first.\n\n## Try it\n\nPlant three beans in cups."
+    ),
+    "moon.md": build_lesson("The Moon circles the Earth.", title="The Moon", module="Sky"),
+    "method.md": build_lesson(
+        "## Science\n\nIn science, we observe before we explain.\n\n## Art\n\nWe praise effort.",
+        title="Observe first",
+        subject="other",
+        module="The home method",
+    ),
+}
+
+
+def test_answer_quotes_the_relevant_sentences_then_the_method(member):
+    import_owned_files(member, FILES)
+
+    reply = ask_question(member, "What does a seed need to sprout?").json
+
+    assert reply["text"] == (
+        "A seed sprouts when it gets water and warmth. The root comes out first.\n\n"
+        "In the home method: “In science, we observe before we explain.”"
+    )
+    assert get_cited_titles(reply) == ["How seeds grow", "Observe first"]
+
+
+def test_question_that_no_lesson_covers_is_told_so(member):
+    import_owned_files(member, FILES)
+
+    reply = ask_question(member, "How do I fix a leaking water tap?").json
+
+    assert reply["text"].startswith("I found no lesson in your library about this")
+    assert (reply["citations"], reply["draft"]) == ([], None)
+
+
+def test_reply_is_in_the_language_of_the_question(member):
+    reply = ask_question(member, "Como faço para trocar um pneu?").json
+
+    assert reply["text"].startswith("Não encontrei")
+
+
+def test_unowned_lesson_is_not_cited(member):
+    import_owned_files(member, FILES)
+    grant_lessons(member, "The Moon")
+
+    assert ask_question(member, "What does a seed need to sprout?").json["citations"] == []
+
+
+def test_unowned_method_lesson_gives_no_guidance(member):
+    import_owned_files(member, FILES)
+    grant_lessons(member, "How seeds grow")
+
+    assert "observe" not in ask_question(member, "What does a seed need to sprout?").json["text"]
+
+
+def test_history_drops_the_citation_of_a_revoked_lesson(member):
+    import_owned_files(member, FILES)
+    ask_question(member, "What does a seed need to sprout?")
+
+    grant_lessons(member, "Observe first")
+
+    assert get_cited_titles(get_history(member)["items"][0]) == ["Observe first"]
