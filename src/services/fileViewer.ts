@@ -1,1 +1,10 @@
-export type FileViewer = object;
+export interface ViewedFile {
+  /** From `FileStorage.getUri`. */
+  uri: string;
+  title: string;
+  mediaType: string;
+}
+
+export interface FileViewer {
+  openFile(file: ViewedFile): Promise<void>;
+}

@@ -1,3 +1,11 @@
+import type { ViewedFile } from '../../../src/services/fileViewer';
+
 export function createFileViewer() {
-  return {};
+  const openedFiles: ViewedFile[] = [];
+  return {
+    openedFiles,
+    async openFile(file: ViewedFile) {
+      openedFiles.push(file);
+    },
+  };
 }

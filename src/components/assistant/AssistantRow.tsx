@@ -1,3 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenAssistant } from '../../hooks/assistant/useOpenAssistant';
+import { ListRow } from '../ui/ListRow';
+
 export function AssistantRow() {
-  return null;
+  const { t } = useTranslation();
+  const openAssistant = useOpenAssistant();
+  return (
+    <ListRow icon="sparkles" tone="math" title={t('assistant.title')} onPress={openAssistant} />
+  );
 }

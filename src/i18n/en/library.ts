@@ -1,3 +1,44 @@
-export const library = {};
+export const library = {
+  search: 'Search lessons',
+  subjects: 'Subjects',
+  lessons: 'Lessons',
+  moduleCount_one: '{{count}} module',
+  moduleCount_other: '{{count}} modules',
+  lessonCount_one: '{{count}} lesson',
+  lessonCount_other: '{{count}} lessons',
+  readProgress_one: '{{readCount}} of {{count}} lesson read',
+  readProgress_other: '{{readCount}} of {{count}} lessons read',
+  lessonNumber: 'Lesson {{number}}',
+  lessonPosition: 'Lesson {{number}} of {{total}}',
+  continueReading: 'Continue reading',
+  startReading: 'Start reading',
+  read: 'Read',
+  nextLesson: 'Next lesson',
+  previousLesson: 'Previous lesson',
+  addToPlan: 'Add to plan',
+  chooseChild: 'Who is it for?',
+  availableOffline: 'Available offline',
+  offline: 'Lessons that you opened or downloaded still work',
+  offlineSearch: 'Searching lesson titles only',
+  lessonNotStored: 'This lesson is not on your phone yet',
+  imageFailed: 'The picture did not load. Tap to try again.',
+  download: {
+    action: 'Download module',
+    hint: 'Read it anywhere, with no connection',
+    progress: 'Downloading… {{storedCount}} of {{total}}',
+    done: 'Module downloaded',
+    complete: 'With its pictures and attachments',
+    remove: 'Remove download',
+    removeTitle: 'Remove this download?',
+    removeMessage: '“{{name}}” stays in your library, but will need a connection.',
+  },
+  empty: {
+    title: 'Your shelf is waiting',
+    message: 'The materials that you own appear here as soon as the publisher adds them.',
+    refresh: 'Check again',
+  },
+};
 
-export const libraryErrors = {};
+export const libraryErrors = {
+  unknown_library_item: 'One of these lessons is no longer in the library.',
+};

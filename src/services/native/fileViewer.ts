@@ -1,3 +1,8 @@
+import { shareAsync } from 'expo-sharing';
 import type { FileViewer } from '../fileViewer';
 
-export const fileViewer: FileViewer = {};
+/** The system's sheet offers each installed app that can show, print or keep the file. */
+export const fileViewer: FileViewer = {
+  openFile: ({ uri, title, mediaType }) =>
+    shareAsync(uri, { dialogTitle: title, mimeType: mediaType }),
+};

@@ -1,0 +1,44 @@
+import { expect, getText, openApp, openTab, pressButton, test } from '../support/app';
+import { createLibraryMember, sendMessage } from '../support/library';
+import { captureScreen } from './capture';
+
+const QUESTION_FIELD = 'Ask about teaching…';
+
+test('assistant', async ({ page }) => {
+  await openApp(page, await createLibraryMember());
+  await pressButton(page, 'Open assistant');
+  await captureScreen(page, 'assistant-welcome');
+  await sendMessage(
+    page,
+    'Describe your day…',
+    'so today bento measured the beans we planted, the one by the window is 9 cm already!! then he drew each stage and named the root and the stem',
+  );
+  await expect(page.getByTestId('draft-card')).toBeVisible();
+  await captureScreen(page, 'assistant-draft');
+  await openTab(page, 'Question');
+  await captureScreen(page, 'assistant-question-welcome');
+  await pressButton(page, 'How do I teach fractions?');
+  await expect(getText(page, '48 requests left today')).toBeVisible();
+  await captureScreen(page, 'assistant-answer');
+  await sendMessage(page, QUESTION_FIELD, 'How do I teach the violin?');
+  await expect(getText(page, '47 requests left today')).toBeVisible();
+  await captureScreen(page, 'assistant-no-lesson');
+});
+
+test('assistant without a reply', async ({ page }) => {
+  const member = await createLibraryMember();
+  await openApp(page, member);
+  await pressButton(page, 'Open assistant');
+  await openTab(page, 'Question');
+  let heldRoute;
+  await page.route('**/assistant', (route) => void (heldRoute = route), { times: 1 });
+  await sendMessage(page, QUESTION_FIELD, 'Why does the Moon change shape?');
+  await captureScreen(page, 'assistant-typing');
+  await heldRoute.abort();
+  await captureScreen(page, 'assistant-error');
+  for (let count = 0; count < 50; count++) {
+    await member.request('POST', '/assistant', { mode: 'record', text: 'We read a fable' });
+  }
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'assistant-limit');
+});

@@ -1,0 +1,124 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '../../config/layout';
+import type { AssistantExchange, AssistantMode } from '../../generated/api';
+import type { AssistantChat } from '../../hooks/assistant/useAssistantChat';
+import { useAppSelector } from '../../hooks/useStore';
+import { Button } from '../ui/Button';
+import { Chip, ChipRow } from '../ui/Chip';
+import { ErrorState } from '../ui/EmptyState';
+import { Toolbar } from '../ui/Screen';
+import { Skeleton, SkeletonList } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { AssistantWelcome, useSuggestedPrompts } from './AssistantWelcome';
+import { Exchange, PendingExchange } from './Exchange';
+
+interface ConversationProps {
+  mode: AssistantMode;
+  chat: AssistantChat;
+  fillsEditor: boolean;
+}
+
+export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
+  const { t } = useTranslation();
+  const { history, exchanges, pendingText } = chat;
+  const listRef = useRef<FlatList<AssistantExchange>>(null);
+  const remainingCount = useAppSelector((state) => state.assistant.remainingRequestCount);
+  const unusedPrompts = useSuggestedPrompts(mode).filter(
+    (prompt) => !exchanges.some(({ requestText }) => requestText === prompt),
+  );
+
+  useEffect(() => {
+    if (pendingText) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [pendingText]);
+
+  /** A question is sent as it is. An opening of an account is left for the member to finish. */
+  function choosePrompt(prompt: string) {
+    if (mode === 'question') chat.sendText(prompt);
+    else chat.setComposerText(`${chat.composerText} ${prompt.replace('…', ' ')}`.trimStart());
+  }
+
+  if (exchanges.length === 0 && pendingText === undefined) {
+    if (history.currentData) return <AssistantWelcome mode={mode} onChoosePrompt={choosePrompt} />;
+    if (history.isError) return <ErrorState error={history.error} onRetry={history.refetch} />;
+    return (
+      <Toolbar>
+        <ConversationSkeleton />
+      </Toolbar>
+    );
+  }
+
+  const newestContent = (
+    <Column>
+      {pendingText !== undefined && (
+        <PendingExchange
+          text={pendingText}
+          error={chat.error}
+          onRetry={() => chat.sendText(pendingText)}
+        />
+      )}
+      {mode === 'question' && pendingText === undefined && unusedPrompts.length > 0 && (
+        <ChipRow>
+          {unusedPrompts.map((prompt) => (
+            <Chip key={prompt} label={prompt} onPress={() => choosePrompt(prompt)} />
+          ))}
+        </ChipRow>
+      )}
+      {remainingCount !== null && remainingCount > 0 && (
+        <Text variant="caption" weight="regular" color="secondaryText" isCentered>
+          {t('assistant.remainingRequests', { count: remainingCount })}
+        </Text>
+      )}
+    </Column>
+  );
+
+  // Inverted, the list opens at the newest message and stays there when the keyboard opens.
+  return (
+    <FlatList
+      inverted
+      ref={listRef}
+      data={exchanges}
+      keyExtractor={(exchange) => exchange.messageId}
+      renderItem={({ item }) => <Exchange exchange={item} fillsEditor={fillsEditor} />}
+      ListHeaderComponent={newestContent}
+      ListFooterComponent={
+        history.hasNextPage ? (
+          <Button
+            variant="plain"
+            label={t('common.loadMore')}
+            isLoading={history.isFetchingNextPage}
+            onPress={history.fetchNextPage}
+          />
+        ) : null
+      }
+      onEndReached={() => history.hasNextPage && history.isSuccess && history.fetchNextPage()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function ConversationSkeleton() {
+  return (
+    <SkeletonList count={2}>
+      <Column>
+        <Column align="flex-end">
+          <Skeleton width="65%" height={56} />
+        </Column>
+        <Skeleton width="80%" height={120} />
+      </Column>
+    </SkeletonList>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gap,
+  },
+});

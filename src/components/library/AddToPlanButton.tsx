@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildUnitChanges, type UnitSource } from '../../domain/library/planning';
+import { useAction } from '../../hooks/useAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectActiveChildren, selectTables } from '../../store/entitySelectors';
+import { ChildAvatar } from '../children/ChildAvatar';
+import { Button, type ButtonProps } from '../ui/Button';
+import { ListRow, RowGroup } from '../ui/ListRow';
+import { waitForOverlayDismissal } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
+
+interface AddToPlanButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+  source: UnitSource;
+}
+
+export function AddToPlanButton({ source, ...buttonProps }: AddToPlanButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store, sync } = useRuntime();
+  const children = useAppSelector(selectActiveChildren);
+  const [isChoosingChild, setIsChoosingChild] = useState(false);
+
+  async function closeSheet() {
+    setIsChoosingChild(false);
+    await waitForOverlayDismissal();
+  }
+
+  const [addUnit, isAdding] = useAction(async (childId: string) => {
+    await closeSheet();
+    const { unitId, changes } = buildUnitChanges(selectTables(store.getState()), childId, source);
+    if (changes.length > 0) await sync.saveChanges(changes);
+    navigation.navigate('ScheduleUnit', { unitId });
+  });
+
+  async function addChild() {
+    await closeSheet();
+    navigation.navigate('ChildEditor', {});
+  }
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        icon="calendar-outline"
+        label={t('library.addToPlan')}
+        isLoading={isAdding}
+        onPress={() => setIsChoosingChild(true)}
+      />
+      <Sheet
+        isOpen={isChoosingChild}
+        title={t('library.chooseChild')}
+        onClose={() => setIsChoosingChild(false)}
+      >
+        <RowGroup>
+          {children.map((child) => (
+            <ListRow
+              key={child.id}
+              title={child.name}
+              subtitle={t(`stages.${child.stage}`)}
+              leading={<ChildAvatar child={child} size={36} />}
+              onPress={() => addUnit(child.id)}
+            />
+          ))}
+          {children.length === 0 && (
+            <ListRow icon="add" title={t('children.add')} onPress={addChild} />
+          )}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
