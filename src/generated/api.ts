@@ -1,6 +1,7 @@
 import { baseApi as api } from "../api/baseApi";
 export const addTagTypes = [
   "achievements",
+  "assistant",
   "accounts",
   "children",
   "community",
@@ -8,6 +9,7 @@ export const addTagTypes = [
   "villas",
   "health",
   "plans",
+  "library",
   "moderation",
   "notifications",
   "media",
@@ -27,6 +29,43 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/achievements` }),
         providesTags: ["achievements"],
+      }),
+      askAssistant: build.mutation<AskAssistantApiResponse, AskAssistantApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/assistant`,
+            method: "POST",
+            body: queryArg.assistantRequest,
+          }),
+          invalidatesTags: ["assistant"],
+        },
+      ),
+      clearAssistantHistory: build.mutation<
+        ClearAssistantHistoryApiResponse,
+        ClearAssistantHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant/history`,
+          method: "DELETE",
+          params: {
+            mode: queryArg.mode,
+          },
+        }),
+        invalidatesTags: ["assistant"],
+      }),
+      listAssistantHistory: build.query<
+        ListAssistantHistoryApiResponse,
+        ListAssistantHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            mode: queryArg.mode,
+          },
+        }),
+        providesTags: ["assistant"],
       }),
       getPublisherInfo: build.query<
         GetPublisherInfoApiResponse,
@@ -243,6 +282,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["plans"],
       }),
+      listLibraryItems: build.query<
+        ListLibraryItemsApiResponse,
+        ListLibraryItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/library/items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["library"],
+      }),
+      getLessonContent: build.query<
+        GetLessonContentApiResponse,
+        GetLessonContentApiArg
+      >({
+        query: (queryArg) => ({ url: `/library/items/${queryArg.id}/content` }),
+        providesTags: ["library"],
+      }),
+      getLessonFile: build.query<GetLessonFileApiResponse, GetLessonFileApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/library/items/${queryArg.id}/files/${queryArg.name}`,
+          }),
+          providesTags: ["library"],
+        },
+      ),
+      searchLibrary: build.query<SearchLibraryApiResponse, SearchLibraryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/library/search`,
+            params: {
+              query: queryArg.query,
+            },
+          }),
+          providesTags: ["library"],
+        },
+      ),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
@@ -581,6 +659,39 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["villas"],
       }),
+      listAllLibraryItems: build.query<
+        ListAllLibraryItemsApiResponse,
+        ListAllLibraryItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/library-items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["library"],
+      }),
+      getMemberEntitlements: build.query<
+        GetMemberEntitlementsApiResponse,
+        GetMemberEntitlementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/members/${queryArg.id}/entitlements`,
+        }),
+        providesTags: ["library"],
+      }),
+      setMemberEntitlements: build.mutation<
+        SetMemberEntitlementsApiResponse,
+        SetMemberEntitlementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/members/${queryArg.id}/entitlements`,
+          method: "PUT",
+          body: queryArg.entitlementUpdate,
+        }),
+        invalidatesTags: ["library"],
+      }),
       setMemberPlan: build.mutation<
         SetMemberPlanApiResponse,
         SetMemberPlanApiArg
@@ -754,6 +865,21 @@ const injectedRtkApi = api
 export { injectedRtkApi as generatedApi };
 export type ListAchievementsApiResponse = /** status 200 OK */ AchievementPage;
 export type ListAchievementsApiArg = void;
+export type AskAssistantApiResponse = /** status 200 OK */ AssistantReply;
+export type AskAssistantApiArg = {
+  assistantRequest: AssistantRequest;
+};
+export type ClearAssistantHistoryApiResponse = unknown;
+export type ClearAssistantHistoryApiArg = {
+  mode: AssistantMode;
+};
+export type ListAssistantHistoryApiResponse =
+  /** status 200 OK */ AssistantHistoryPage;
+export type ListAssistantHistoryApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  mode?: AssistantMode | null;
+};
 export type GetPublisherInfoApiResponse = /** status 200 OK */ PublisherInfo;
 export type GetPublisherInfoApiArg = void;
 export type RefreshTokensApiResponse = /** status 200 OK */ TokenPair;
@@ -854,6 +980,24 @@ export type PutLessonApiResponse = /** status 200 OK */ Lesson;
 export type PutLessonApiArg = {
   id: string;
   lessonFields: LessonFields;
+};
+export type ListLibraryItemsApiResponse = /** status 200 OK */ LibraryItemPage;
+export type ListLibraryItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetLessonContentApiResponse = /** status 200 OK */ LessonContent;
+export type GetLessonContentApiArg = {
+  id: string;
+};
+export type GetLessonFileApiResponse = /** status 200 OK */ Blob;
+export type GetLessonFileApiArg = {
+  id: string;
+  name: string;
+};
+export type SearchLibraryApiResponse = /** status 200 OK */ LibraryMatchPage;
+export type SearchLibraryApiArg = {
+  query: string;
 };
 export type GetAccountApiResponse = /** status 200 OK */ Account;
 export type GetAccountApiArg = void;
@@ -1018,6 +1162,23 @@ export type RejectCoordinatorApplicationApiArg = {
   id: string;
   applicationRejection: ApplicationRejection;
 };
+export type ListAllLibraryItemsApiResponse =
+  /** status 200 OK */ LibraryItemPage;
+export type ListAllLibraryItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetMemberEntitlementsApiResponse =
+  /** status 200 OK */ MemberEntitlements;
+export type GetMemberEntitlementsApiArg = {
+  id: string;
+};
+export type SetMemberEntitlementsApiResponse =
+  /** status 200 OK */ MemberEntitlements;
+export type SetMemberEntitlementsApiArg = {
+  id: string;
+  entitlementUpdate: EntitlementUpdate;
+};
 export type SetMemberPlanApiResponse = /** status 200 OK */ Account;
 export type SetMemberPlanApiArg = {
   id: string;
@@ -1132,6 +1293,56 @@ export type ErrorResponse = {
   };
   message: string;
 };
+export type Stage = "literacy" | "elementary" | "intermediate" | "composition";
+export type Subject =
+  "portuguese" | "math" | "science" | "history" | "geography" | "art" | "other";
+export type Citation = {
+  lessonTitle: string;
+  libraryItemId: string;
+  module: string;
+  stage: Stage;
+  subject: Subject;
+};
+export type AssistantDraft = {
+  body: string;
+  subject: Subject;
+  title: string;
+};
+export type AssistantMode = "record" | "question";
+export type AssistantReply = {
+  citations: Citation[];
+  createdAt: string;
+  draft: AssistantDraft | null;
+  /** The id of the stored reply. */
+  messageId: string;
+  mode: AssistantMode;
+  remainingRequestCount: number;
+  requestId: string;
+  requestText: string;
+  text: string;
+};
+export type AssistantRequest = {
+  /** Repeat it to retry without being counted. */
+  id?: string | null;
+  mode: AssistantMode;
+  text: string;
+};
+export type AssistantExchange = {
+  citations: Citation[];
+  createdAt: string;
+  draft: AssistantDraft | null;
+  /** The id of the stored reply. */
+  messageId: string;
+  mode: AssistantMode;
+  requestId: string;
+  requestText: string;
+  text: string;
+};
+export type AssistantHistoryPage = {
+  items: AssistantExchange[];
+  nextCursor: string | null;
+  remainingRequestCount: number;
+};
 export type PublisherInfo = {
   privacyUrl: string;
   supportEmail: string;
@@ -1153,7 +1364,6 @@ export type SignUpRequest = {
   email: string;
   password: string;
 };
-export type Stage = "literacy" | "elementary" | "intermediate" | "composition";
 export type Child = {
   archivedAt: string | null;
   birthDate: string;
@@ -1266,11 +1476,51 @@ export type LessonFields = {
   title: string;
   unitId: string;
 };
+export type Language = "en" | "pt-BR";
+export type LibraryItem = {
+  contentPath: string;
+  id: string;
+  language: Language;
+  lessonTitle: string;
+  module: string;
+  order: number;
+  stage: Stage;
+  subject: Subject;
+  version: string;
+};
+export type LibraryItemPage = {
+  items: LibraryItem[];
+  nextCursor: string | null;
+};
+export type LessonFileKind = "image" | "attachment";
+export type LessonFile = {
+  aspectRatio: number | null;
+  byteCount: number;
+  kind: LessonFileKind;
+  mediaType: string;
+  /** Unique to the file's content. */
+  name: string;
+  /** The destination as written in the lesson's Markdown. */
+  reference: string;
+  title: string;
+};
+export type LessonContent = {
+  files: LessonFile[];
+  item: LibraryItem;
+  markdown: string;
+};
+export type LibraryMatch = {
+  excerpt: string;
+  item: LibraryItem;
+};
+export type LibraryMatchPage = {
+  items: LibraryMatch[];
+  nextCursor: string | null;
+};
 export type GeoPoint = {
   lat: number;
   lng: number;
 };
-export type Language = "en" | "pt-BR";
 export type PlanStatus = "active" | "expired" | "none";
 export type Account = {
   createdAt: string;
@@ -1429,8 +1679,6 @@ export type NewComment = {
   id: string;
   text: string;
 };
-export type Subject =
-  "portuguese" | "math" | "science" | "history" | "geography" | "art" | "other";
 export type LearningRecord = {
   body: string;
   childId: string;
@@ -1512,6 +1760,13 @@ export type VillaDetail = {
 };
 export type ApplicationRejection = {
   reason: string;
+};
+export type MemberEntitlements = {
+  libraryItemIds: string[];
+  userId: string;
+};
+export type EntitlementUpdate = {
+  libraryItemIds: string[];
 };
 export type PlanUpdate = {
   planEndsAt?: string | null;
@@ -1623,6 +1878,9 @@ export type MeetingFields = {
 };
 export const {
   useListAchievementsQuery,
+  useAskAssistantMutation,
+  useClearAssistantHistoryMutation,
+  useListAssistantHistoryQuery,
   useGetPublisherInfoQuery,
   useRefreshTokensMutation,
   useRequestPasswordResetMutation,
@@ -1648,6 +1906,10 @@ export const {
   useListLessonsQuery,
   useDeleteLessonMutation,
   usePutLessonMutation,
+  useListLibraryItemsQuery,
+  useGetLessonContentQuery,
+  useGetLessonFileQuery,
+  useSearchLibraryQuery,
   useGetAccountQuery,
   useUpdateAccountMutation,
   useListBlockedMembersQuery,
@@ -1685,6 +1947,9 @@ export const {
   useListCoordinatorApplicationsQuery,
   useApproveCoordinatorApplicationMutation,
   useRejectCoordinatorApplicationMutation,
+  useListAllLibraryItemsQuery,
+  useGetMemberEntitlementsQuery,
+  useSetMemberEntitlementsMutation,
   useSetMemberPlanMutation,
   usePullChangesQuery,
   usePushChangesMutation,
