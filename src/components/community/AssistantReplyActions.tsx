@@ -1,3 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportSheet } from '../moderation/ReportSheet';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
+
 interface AssistantReplyActionsProps {
   /** The id of the assistant's stored reply, for a report. */
   messageId: string;
@@ -5,6 +13,35 @@ interface AssistantReplyActionsProps {
   unansweredQuestion: string | null;
 }
 
-export function AssistantReplyActions(_props: AssistantReplyActionsProps) {
-  return null;
+export function AssistantReplyActions(props: AssistantReplyActionsProps) {
+  const { messageId, unansweredQuestion: text } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <Row gap={4} wraps>
+      {text !== null && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="people-outline"
+          label={t('community.askGroup')}
+          onPress={() => navigation.navigate('PostEditor', { kind: 'question', text })}
+        />
+      )}
+      <IconButton
+        isPlain
+        icon="flag-outline"
+        label={t('community.report.titles.assistant_message')}
+        onPress={() => setIsReporting(true)}
+      />
+      {isReporting && (
+        <ReportSheet
+          targetType="assistant_message"
+          targetId={messageId}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </Row>
+  );
 }

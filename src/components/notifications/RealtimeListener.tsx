@@ -1,3 +1,45 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { communityApi } from '../../api/communityEndpoints';
+import type { MemberNotification } from '../../generated/api';
+import { useNotificationTarget } from '../../hooks/notifications/useNotificationTarget';
+import { usePushToken } from '../../hooks/notifications/usePushToken';
+import { useSocketConnection } from '../../hooks/notifications/useSocketConnection';
+import { useSocketEvents } from '../../hooks/notifications/useSocketEvents';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppDispatch } from '../../hooks/useStore';
+import { resolveTargetPath } from '../../navigation/targetPaths';
+import { NotificationBanner } from './NotificationBanner';
+
+const { invalidateTags } = communityApi.util;
+
+/** Holds the socket and the push registration, and shows a banner for each notification. */
 export function RealtimeListener() {
-  return null;
+  // Listeners first, so that none misses the first connection.
+  useSocketEvents();
+  useSocketConnection();
+  usePushToken();
+  const { push } = useServices();
+  const dispatch = useAppDispatch();
+  const { isTargetOpen, openTarget } = useNotificationTarget();
+  const [shown, setShown] = useState<MemberNotification | null>(null);
+
+  const receiveNotification = useEffectEvent((notification: MemberNotification) => {
+    dispatch(invalidateTags(['notificationPages']));
+    const target = resolveTargetPath(notification.targetPath);
+    if (target.name === 'Post') {
+      dispatch(invalidateTags([{ type: 'thread', id: target.params?.postId }, 'posts']));
+    }
+    if (notification.type === 'achievement' || !isTargetOpen(notification)) setShown(notification);
+  });
+  useEffect(() => push.onReceive((notification) => receiveNotification(notification)), [push]);
+
+  if (!shown) return null;
+  return (
+    <NotificationBanner
+      key={shown.id}
+      notification={shown}
+      onOpen={() => openTarget(shown)}
+      onDismiss={() => setShown(null)}
+    />
+  );
 }

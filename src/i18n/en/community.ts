@@ -1,3 +1,143 @@
-export const community = {};
+export const community = {
+  unnamedMember: 'Candeia member',
+  shareRecord: 'Share with the community',
+  askGroup: 'Ask a group',
+  roles: { member: 'Member', coordinator: 'Coordinator', staff: 'Candeia team' },
+  elapsed: { now: 'Just now', minutes: '{{amount}} min', hours: '{{amount}} h' },
+  feed: {
+    title: 'Feed',
+    prompt: 'How did today go?',
+    empty: {
+      title: 'No posts yet',
+      message: 'Share a win, a hard day or an activity that worked.',
+      action: 'Write a post',
+    },
+  },
+  post: {
+    title: 'Post',
+    like: 'Like, {{likeCount}}',
+    unlike: 'Unlike, {{likeCount}}',
+    comments: 'Comments, {{commentCount}}',
+    answers: 'Answers, {{commentCount}}',
+    answered: 'Answered',
+    hidden: 'Hidden pending review',
+    hiddenMessage: 'Members reported this post. Only you can see it for now.',
+  },
+  thread: {
+    helpful: 'Helpful answer',
+    markHelpful: 'Mark as helpful',
+    unmarkHelpful: 'Remove mark',
+    comment: {
+      count_one: '{{count}} comment',
+      count_other: '{{count}} comments',
+      prompt: 'Write a comment…',
+      empty: 'No comments yet. A kind word goes a long way.',
+      sent: 'Comment posted',
+    },
+    answer: {
+      count_one: '{{count}} answer',
+      count_other: '{{count}} answers',
+      prompt: 'Write an answer…',
+      empty: 'No answers yet. They will appear here.',
+      sent: 'Answer posted',
+    },
+  },
+  editor: {
+    post: { title: 'New post', action: 'Post', done: 'Post published' },
+    question: { title: 'New question', action: 'Ask', done: 'Question published' },
+    record: { title: 'Share record', action: 'Post', done: 'Shared with the community' },
+    postLabel: 'Your post',
+    postPlaceholder: 'A win, a hard day, an activity that worked…',
+    questionLabel: 'Your question',
+    questionPlaceholder: 'Say what you tried, and where you got stuck.',
+    group: 'Group',
+    joinsGroup: 'Asking adds you to this group.',
+    audience: 'Every Candeia member can see this.',
+    reviewRecord:
+      'Read it over first, and remove any name or detail that you would rather keep private. Your record does not change.',
+    photoSafety:
+      'We remove the photo’s location. Check that it shows no address, and no child without their family’s consent.',
+    offline: 'Keep writing, and post when you reconnect',
+  },
+  groups: {
+    title: 'Groups',
+    searchAll: 'Search all questions',
+    search: 'Search this group',
+    ask: 'Ask a question',
+    join: 'Join',
+    leave: 'Leave',
+    isMember: 'Joined',
+    joined: 'You joined {{name}}',
+    left: 'You left {{name}}',
+    memberCount_one: '{{count}} member',
+    memberCount_other: '{{count}} members',
+    noMembers: 'No members yet',
+    empty: {
+      title: 'No questions yet',
+      message: 'Ask the first one. Another family has probably been there.',
+    },
+  },
+  profile: {
+    title: 'Profile',
+    message: 'Message',
+    posts: 'Posts',
+    noPosts: 'No posts yet.',
+    privacy: 'This is what members see. Your email, your children and your location stay private.',
+  },
+  delete: {
+    post: {
+      action: 'Delete post',
+      title: 'Delete this post?',
+      message: 'Its likes and comments will be deleted too. This cannot be undone.',
+      done: 'Post deleted',
+    },
+    comment: {
+      action: 'Delete comment',
+      title: 'Delete this comment?',
+      message: 'It will be deleted for everyone. This cannot be undone.',
+      done: 'Comment deleted',
+    },
+  },
+  report: {
+    titles: {
+      post: 'Report post',
+      comment: 'Report comment',
+      message: 'Report message',
+      assistant_message: 'Report this reply',
+    },
+    explanation: 'The Candeia team will read it. No other member is told who reported.',
+    reasons: {
+      child_safety: 'Puts a child at risk',
+      harassment: 'Harassment or offence',
+      inappropriate: 'Inappropriate content',
+      spam: 'Spam or selling',
+      incorrect: 'Wrong or misleading',
+      other: 'Something else',
+    },
+    details: 'Details (optional)',
+    send: 'Send report',
+    done: 'Thank you. The team will review it.',
+  },
+  block: {
+    action: 'Block',
+    member: 'Block {{name}}',
+    title: 'Block {{name}}?',
+    message:
+      'You will not see each other’s posts, comments or messages. They are not told, and you can unblock them under Messages.',
+    done: 'You blocked {{name}}',
+    list: 'Blocked members',
+    unblock: 'Unblock',
+    unblocked: 'You unblocked {{name}}',
+    empty: {
+      title: 'Nobody is blocked',
+      message: 'You can block a member from their profile, a post or a conversation.',
+    },
+  },
+};
 
-export const communityErrors = {};
+export const communityErrors = {
+  group_required: 'Choose a group.',
+  report_reason_required: 'Choose a reason.',
+  own_content: 'You cannot report what you wrote.',
+  own_account: 'This is your own account.',
+};

@@ -1,3 +1,42 @@
 import type * as english from '../en/notifications';
 
-export const notifications: typeof english.notifications = {};
+export const notifications: typeof english.notifications = {
+  title: 'Notificações',
+  buttonLabel_one: 'Notificações, {{count}} não lida',
+  buttonLabel_other: 'Notificações, {{count}} não lidas',
+  unreadCount_one: '{{count}} não lida',
+  unreadCount_other: '{{count}} não lidas',
+  unread: 'Não lida',
+  markAllRead: 'Marcar como lidas',
+  dismiss: 'Dispensar',
+  empty: {
+    title: 'Tudo tranquilo por aqui',
+    message: 'Curtidas, respostas, mensagens e novidades da sua vila aparecem aqui.',
+  },
+  like: '{{name}} curtiu sua publicação',
+  comment: '{{name}} comentou sua publicação',
+  reply: '{{name}} respondeu à sua pergunta',
+  helpful: '{{name}} marcou sua resposta como útil',
+  message: '{{name}} enviou uma mensagem',
+  achievement: 'Nova medalha: {{badge}}',
+  villa: {
+    join_requested: '{{name}} pediu para participar de {{villaName}}',
+    join_approved: 'Agora você faz parte de {{villaName}}',
+    join_declined: 'Seu pedido para participar de {{villaName}} não foi aceito',
+    member_removed: 'Você não faz mais parte de {{villaName}}',
+    meeting_added: '{{villaName}} tem um novo encontro',
+    meeting_changed: 'Um encontro de {{villaName}} mudou',
+    meeting_cancelled: 'Um encontro de {{villaName}} foi cancelado',
+    villa_closed: '{{villaName}} encerrou as atividades',
+    application_approved: 'Sua candidatura para coordenar {{villaName}} foi aprovada',
+    application_rejected: 'Sua candidatura para coordenar {{villaName}} não foi aprovada',
+    other: 'Há novidades de {{villaName}}',
+  },
+  support: {
+    ticket_answered: 'A equipe Candeia respondeu ao seu chamado',
+    post_hidden: 'Sua publicação foi denunciada e ficará oculta até a análise da equipe',
+    post_restored: 'A equipe analisou sua publicação, e ela está visível de novo',
+    content_removed: 'Após uma denúncia, a equipe removeu algo que você escreveu',
+    other: 'Há novidades da equipe Candeia',
+  },
+};

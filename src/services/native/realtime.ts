@@ -1,5 +1,14 @@
+import { createSocketClient } from '../../api/socketClient';
 import type { RealtimeServices } from '../realtime';
 
-export function createRealtimeServices(_apiUrl: string): RealtimeServices {
-  return { push: {} };
+/** There is no push vendor: no token is registered, and only an open app receives anything. */
+export function createRealtimeServices(apiUrl: string): RealtimeServices {
+  const socket = createSocketClient(apiUrl);
+  return {
+    socket,
+    push: {
+      register: async () => null,
+      onReceive: (callback) => socket.on('notification:new', callback),
+    },
+  };
 }

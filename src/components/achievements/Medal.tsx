@@ -1,0 +1,47 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { LinearGradient } from 'expo-linear-gradient';
+import { brandColors } from '../../config/colors';
+import type { AchievementKey } from '../../generated/api';
+import { useTheme } from '../../hooks/useTheme';
+import type { IconName } from '../ui/Icon';
+
+const ICONS: Record<AchievementKey, IconName> = {
+  first_record: 'create',
+  records_10: 'albums',
+  records_100: 'library',
+  streak_7: 'flame',
+  plan_week_done: 'calendar',
+  first_post: 'chatbubbles',
+};
+
+interface MedalProps {
+  achievementKey: AchievementKey;
+  isEarned: boolean;
+  size: number;
+}
+
+export function Medal({ achievementKey, isEarned, size }: MedalProps) {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={
+        isEarned ? [brandColors.accent, brandColors.accentDeep] : [colors.track, colors.track]
+      }
+      style={{
+        width: size,
+        height: size,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: size / 2,
+        boxShadow: isEarned ? `0 0 0 4px ${colors.tones.warning.tint}` : undefined,
+      }}
+    >
+      <Ionicons
+        name={ICONS[achievementKey]}
+        size={Math.round(size * 0.44)}
+        color={isEarned ? brandColors.onAccent : colors.secondaryText}
+      />
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MemberSummary } from '../../generated/api';
+import { useBlockMember } from '../../hooks/moderation/useBlockMember';
+import { useAction } from '../../hooks/useAction';
+import { useAccount, useIsOnline } from '../../hooks/useStore';
+import { ReportSheet } from '../moderation/ReportSheet';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { useDialog } from '../ui/Dialog';
+import { IconButton } from '../ui/IconButton';
+import { useToast } from '../ui/Toast';
+import { getMemberName } from './memberText';
+
+interface ContentMenuProps {
+  targetType: 'post' | 'comment';
+  targetId: string;
+  author: MemberSummary;
+  deleteTarget: () => Promise<unknown>;
+  /** Called once the target is deleted, or hidden by a block. */
+  onRemoved?: () => void;
+}
+
+/** Delete for the member's own post or comment; Report and Block for another member's. */
+export function ContentMenu(props: ContentMenuProps) {
+  const { targetType, targetId, author, deleteTarget, onRemoved } = props;
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const toast = useToast();
+  const isOwn = useAccount().id === author.id;
+  const isDisabled = !useIsOnline();
+  const blockAuthor = useBlockMember(author, onRemoved);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+
+  const [confirmAndDelete] = useAction(async () => {
+    const isConfirmed = await dialog.confirm({
+      title: t(`community.delete.${targetType}.title`),
+      message: t(`community.delete.${targetType}.message`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteTarget();
+    toast.showSuccess(t(`community.delete.${targetType}.done`));
+    onRemoved?.();
+  });
+
+  const ownActions: SheetAction[] = [
+    {
+      label: t(`community.delete.${targetType}.action`),
+      icon: 'trash',
+      isDestructive: true,
+      onPress: confirmAndDelete,
+    },
+  ];
+  const safetyActions: SheetAction[] = [
+    {
+      label: t(`community.report.titles.${targetType}`),
+      icon: 'flag',
+      onPress: () => setOpenSheet('report'),
+    },
+    {
+      label: t('community.block.member', { name: getMemberName(author, t) }),
+      icon: 'ban',
+      isDestructive: true,
+      onPress: blockAuthor,
+    },
+  ];
+
+  return (
+    <View style={styles.menu}>
+      <IconButton
+        isPlain
+        icon="ellipsis-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={t('common.moreOptions')}
+        actions={(isOwn ? ownActions : safetyActions).map((action) => ({ ...action, isDisabled }))}
+        onClose={() => setOpenSheet(null)}
+      />
+      {openSheet === 'report' && (
+        <ReportSheet
+          targetType={targetType}
+          targetId={targetId}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ menu: { marginRight: -10 } });

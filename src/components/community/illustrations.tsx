@@ -1,0 +1,51 @@
+import { Circle, Path, Rect } from 'react-native-svg';
+import { brandColors } from '../../config/colors';
+import { Illustration } from '../ui/Illustration';
+
+export function FeedIllustration() {
+  return (
+    <Illustration>
+      <Rect x={46} y={28} width={104} height={88} rx={14} />
+      <Circle cx={67} cy={50} r={9} />
+      <Path d="M85 46h40M85 56h22M60 78h72M60 92h48" strokeOpacity={0.35} />
+      <Path
+        d="M148 124c-26-16-24-36-11-37 5 0 9 3 11 7 2-4 6-7 11-7 13 1 15 21-11 37z"
+        fill={brandColors.accent}
+      />
+    </Illustration>
+  );
+}
+
+export function ConversationIllustration() {
+  return (
+    <Illustration>
+      <Path d="M54 32h60a14 14 0 0 1 14 14v24a14 14 0 0 1-14 14H72l-18 15V84a14 14 0 0 1-14-14V46a14 14 0 0 1 14-14z" />
+      <Path d="M58 51h52M58 65h30" strokeOpacity={0.35} />
+      <Path
+        d="M114 70h36a12 12 0 0 1 12 12v16a12 12 0 0 1-12 12v13l-15-13h-21a12 12 0 0 1-12-12V82a12 12 0 0 1 12-12z"
+        fill={brandColors.accent}
+      />
+      <Path d="M120 90h.1M132 90h.1M144 90h.1" stroke={brandColors.onAccent} strokeWidth={6} />
+    </Illustration>
+  );
+}
+
+export function BellIllustration() {
+  return (
+    <Illustration>
+      <Circle cx={100} cy={107} r={13} fill={brandColors.accent} />
+      <Path d="M100 30c-18 0-29 14-29 32 0 22-6 28-12 35-2 3 0 7 4 7h74c4 0 6-4 4-7-6-7-12-13-12-35 0-18-11-32-29-32zM100 30v-7" />
+      <Path d="M142 38c6 6 9 13 10 21M58 38c-6 6-9 13-10 21" fill="none" strokeOpacity={0.35} />
+    </Illustration>
+  );
+}
+
+export function ShieldIllustration() {
+  return (
+    <Illustration>
+      <Path d="M100 24l42 15v30c0 26-17 43-42 53-25-10-42-27-42-53V39z" />
+      <Circle cx={100} cy={70} r={22} fill={brandColors.accent} />
+      <Path d="M90 70l7 8 14-15" fill="none" stroke={brandColors.onAccent} />
+    </Illustration>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { communityApi } from '../../api/communityEndpoints';
+import { fetchMissedMessages, resendOutbox, storeMessages } from '../../api/liveMessages';
+import { useRuntime, useServices } from '../useRuntime';
+
+const { invalidateTags, updateQueryData } = communityApi.util;
+
+/** Applies the socket's events to the store, and refetches what a disconnection missed. */
+export function useSocketEvents(): void {
+  const { socket } = useServices();
+  const { store, sync } = useRuntime();
+
+  useEffect(() => {
+    const { dispatch } = store;
+    let hasConnected = false;
+
+    const removeListeners = [
+      socket.on('connect', () => {
+        dispatch(fetchMissedMessages());
+        dispatch(resendOutbox(socket));
+        dispatch(invalidateTags(['messaging', 'notifications', 'thread', 'achievements']));
+        // The launch has its own sync.
+        if (hasConnected) void sync.synchronize();
+        hasConnected = true;
+      }),
+      socket.on('message:new', (message) => {
+        void dispatch(storeMessages(message.conversationId, [message]));
+        dispatch(invalidateTags(['messaging']));
+      }),
+      socket.on('unread:update', (counts) => {
+        dispatch(updateQueryData('getUnreadCounts', undefined, () => counts));
+      }),
+      socket.on('sync:changed', ({ revision }) => {
+        if (revision !== store.getState().snapshot.cursor) void sync.synchronize();
+        dispatch(invalidateTags(['achievements']));
+      }),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [socket, store, sync]);
+}
