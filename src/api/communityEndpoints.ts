@@ -121,6 +121,21 @@ export function updateCachedPost(id: string, update: (post: Post) => void): AppT
   };
 }
 
+export function replaceCachedPost(post: Post): AppThunk {
+  return updateCachedPost(post.id, (cachedPost) => void Object.assign(cachedPost, post));
+}
+
+/** Refetches one post and its comments. Refetching the lists would move them under the reader. */
+export function refreshPost(id: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { data } = await dispatch(
+      communityApi.endpoints.getPost.initiate({ id }, { forceRefetch: true, subscribe: false }),
+    );
+    if (data) dispatch(replaceCachedPost(data));
+    dispatch(communityApi.util.invalidateTags([{ type: 'thread', id }]));
+  };
+}
+
 export function selectListedPost(state: RootState, id: string): Post | undefined {
   const pages = selectCachedArgsForQuery(state, 'postPages').flatMap(
     (filter) =>

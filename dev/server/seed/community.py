@@ -43,7 +43,9 @@ def seed_community(context: SeedContext) -> None:
     db.session.execute(
         update(NotificationRow).where(NotificationRow.created_at < read_time).values(is_read=True)
     )
-    db.session.execute(update(MessageRow).where(MessageRow.sent_at < read_time).values(is_read=True))
+    db.session.execute(
+        update(MessageRow).where(MessageRow.sent_at < read_time).values(is_read=True)
+    )
 
 
 def _travel_back(minutes: int) -> AbstractContextManager[object]:

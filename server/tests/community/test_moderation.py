@@ -97,6 +97,28 @@ def test_removed_comment_is_deleted_and_its_author_is_told(app, member, other_me
     assert list_support_events(other_member) == ["content_removed"]
 
 
+def test_removed_post_is_gone_for_its_author_and_its_photo_for_staff(app, member, staff):
+    path = upload_photo(member)
+    post_id = create_post(member, photoPath=path)
+    report_as_new_members(app, post_id)
+
+    decide(app, remove_target, post_id)
+
+    assert member.get(f"/posts/{post_id}").status_code == 404
+    assert staff.get(f"/media/{path}").status_code == 404
+
+
+def test_removed_message_leaves_the_history_and_the_unread_counts(app, member, other_member):
+    conversation_id = open_conversation(member, other_member)
+    message_id = send_message(connect_socket(member), conversation_id)["message"]["id"]
+    send_report(other_member, message_id, "message")
+
+    decide(app, remove_target, message_id, ReportTargetType.MESSAGE)
+
+    assert list_texts(other_member, f"/conversations/{conversation_id}/messages") == []
+    assert get_unread_counts(other_member) == {"messageCount": 0, "notificationCount": 0}
+
+
 def test_own_post_cannot_be_reported(member):
     assert send_report(member, create_post(member)).json["code"] == "own_content"
 

@@ -37,7 +37,7 @@ export function CommentCard({ comment, isAsker }: { comment: PostComment; isAske
         <Tag tone="success" icon="checkmark-circle" label={t('community.thread.helpful')} />
       )}
       <Row>
-        <MemberByline member={author} detail={formatElapsedTime(comment.createdAt)} />
+        <MemberByline member={author} time={formatElapsedTime(comment.createdAt)} />
         <ContentMenu
           targetType="comment"
           targetId={id}

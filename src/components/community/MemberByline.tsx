@@ -10,8 +10,15 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { getMemberName } from './memberText';
 
+interface MemberBylineProps {
+  member: MemberSummary;
+  /** Truncated, if need be, to keep `time` whole. */
+  detail?: string | null;
+  time?: string;
+}
+
 /** A member's avatar and name, which open their profile. */
-export function MemberByline({ member, detail }: { member: MemberSummary; detail: string }) {
+export function MemberByline({ member, detail, time }: MemberBylineProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -27,17 +34,25 @@ export function MemberByline({ member, detail }: { member: MemberSummary; detail
           </Text>
           {member.role === 'staff' && <Icon name="shield-checkmark" size={15} color="primary" />}
         </Row>
-        {detail !== '' && (
-          <Text variant="metadata" color="secondaryText" numberOfLines={1}>
-            {detail}
-          </Text>
-        )}
+        <Row gap={0}>
+          {Boolean(detail) && (
+            <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+          {time && (
+            <Text variant="metadata" color="secondaryText" style={styles.time}>
+              {detail ? ` · ${time}` : time}
+            </Text>
+          )}
+        </Row>
       </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  time: { flexShrink: 0 },
   byline: {
     flexGrow: 1,
     flexShrink: 1,

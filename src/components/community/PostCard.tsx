@@ -37,7 +37,6 @@ export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
   const [deletePost] = useDeletePostMutation();
   const { id, author, likeCount, commentCount, isLiked } = post;
   const isQuestion = post.groupId !== null;
-  const detail = [groupName ?? author.region, formatElapsedTime(post.createdAt)];
   const openPost = isExpanded ? undefined : () => navigation.navigate('Post', { postId: id });
 
   const text = (
@@ -54,7 +53,11 @@ export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
   return (
     <Card testID="post" style={styles.card}>
       <Row>
-        <MemberByline member={author} detail={detail.filter(Boolean).join(' · ')} />
+        <MemberByline
+          member={author}
+          detail={groupName ?? author.region}
+          time={formatElapsedTime(post.createdAt)}
+        />
         <ContentMenu
           targetType="post"
           targetId={id}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { communityApi } from '../../api/communityEndpoints';
+import { communityApi, refreshPost } from '../../api/communityEndpoints';
 import type { MemberNotification } from '../../generated/api';
 import { useNotificationTarget } from '../../hooks/notifications/useNotificationTarget';
 import { usePushToken } from '../../hooks/notifications/usePushToken';
@@ -26,9 +26,7 @@ export function RealtimeListener() {
   const receiveNotification = useEffectEvent((notification: MemberNotification) => {
     dispatch(invalidateTags(['notificationPages']));
     const target = resolveTargetPath(notification.targetPath);
-    if (target.name === 'Post') {
-      dispatch(invalidateTags([{ type: 'thread', id: target.params?.postId }, 'posts']));
-    }
+    if (target.name === 'Post' && target.params) void dispatch(refreshPost(target.params.postId));
     if (notification.type === 'achievement' || !isTargetOpen(notification)) setShown(notification);
   });
   useEffect(() => push.onReceive((notification) => receiveNotification(notification)), [push]);

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { communityApi, updateCachedPost } from '../../api/communityEndpoints';
 import { signalImpact } from '../../components/ui/haptics';
 import { useToast } from '../../components/ui/Toast';
@@ -8,31 +7,40 @@ import { useAppDispatch } from '../useStore';
 
 const { likePost, unlikePost } = communityApi.endpoints;
 
+/** By post id, the state of the last tap, while a request for that post is in flight. */
+const requestedLikes = new Map<string, boolean>();
+
 /** Shows the like at once, and rolls it back if the request fails. */
-export function useLikeToggle(post: Post): () => void {
+export function useLikeToggle(post: Post): () => Promise<void> {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const lastRequestRef = useRef(Promise.resolve());
   const { id } = post;
 
   function showLike(isLiked: boolean) {
     dispatch(updateCachedPost(id, (cachedPost) => applyLike(cachedPost, isLiked)));
   }
 
-  async function sendLike(isLiked: boolean) {
+  /** One request at a time, so that quick taps reach the server in order. */
+  async function sendRequestedLike() {
+    let isLikedOnServer = post.isLiked;
     try {
-      await dispatch((isLiked ? likePost : unlikePost).initiate({ id }, { track: false })).unwrap();
+      while (requestedLikes.get(id) !== isLikedOnServer) {
+        const endpoint = isLikedOnServer ? unlikePost : likePost;
+        await dispatch(endpoint.initiate({ id }, { track: false })).unwrap();
+        isLikedOnServer = !isLikedOnServer;
+      }
     } catch (error) {
-      showLike(!isLiked);
       toast.showError(error);
     }
+    requestedLikes.delete(id);
+    showLike(isLikedOnServer);
   }
 
-  return function toggleLike() {
-    const isLiked = !post.isLiked;
+  return async function toggleLike() {
+    const isSending = requestedLikes.has(id);
+    requestedLikes.set(id, !post.isLiked);
     signalImpact();
-    showLike(isLiked);
-    // Chained, so that quick taps reach the server in order.
-    lastRequestRef.current = lastRequestRef.current.then(() => sendLike(isLiked));
+    showLike(!post.isLiked);
+    if (!isSending) await sendRequestedLike();
   };
 }

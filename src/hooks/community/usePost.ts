@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { selectListedPost, updateCachedPost } from '../../api/communityEndpoints';
+import { replaceCachedPost, selectListedPost } from '../../api/communityEndpoints';
 import { classifyFailure } from '../../api/failures';
 import { useGetPostQuery } from '../../generated/api';
 import { useAppDispatch, useAppSelector } from '../useStore';
@@ -14,9 +14,8 @@ export function usePost(id: string) {
   const listedPost = useAppSelector((state) => selectListedPost(state, id));
 
   useEffect(() => {
-    if (!currentData) return;
-    dispatch(updateCachedPost(id, (cachedPost) => void Object.assign(cachedPost, currentData)));
-  }, [currentData, dispatch, id]);
+    if (currentData) dispatch(replaceCachedPost(currentData));
+  }, [currentData, dispatch]);
 
   const isRemoved = classifyFailure(error).status === 404;
   return { post: isRemoved ? undefined : (currentData ?? listedPost), error, refetch };

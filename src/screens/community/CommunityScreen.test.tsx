@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiError } from '../../../dev/fakes/memory/api';
 import { FAKE_PUSH_TOKEN } from '../../../dev/fakes/push';
 import {
@@ -74,6 +74,19 @@ describe('feed', () => {
     expect(screen.getByRole('button', { name: 'Like, 2' })).toBeVisible();
   });
 
+  test('like and unlike before a failure end as the server has them', async () => {
+    const { api } = await openCommunity();
+    let failRequest;
+    api.on(`PUT /posts/${POST_ID}/like`, () => new Promise((_, reject) => (failRequest = reject)));
+    api.failRoute(`DELETE /posts/${POST_ID}/like`, 0, 'network');
+
+    await pressControl('Like, 2');
+    await pressControl('Unlike, 3');
+    await runAndSettle(() => failRequest(new FakeApiError(0, 'network')));
+
+    expect(screen.getByRole('button', { name: 'Like, 2' })).toBeVisible();
+  });
+
   test('a post whose response was lost is retried with the same id', async () => {
     const { api } = await openCommunity();
     api.failRoute('POST /posts', 0, 'network');
@@ -115,7 +128,10 @@ describe('feed', () => {
 
   test('an own post leaves the feed when it is deleted', async () => {
     const { api } = await openCommunity(buildPost({ author: ANA }));
-    api.on(`DELETE /posts/${POST_ID}`, () => api.on('GET /posts', () => buildPage([])));
+    api.on(`DELETE /posts/${POST_ID}`, () => {
+      api.on('GET /posts', () => buildPage([]));
+      return null;
+    });
 
     await pressControl('More options');
     await pressControl('Delete post');
@@ -174,6 +190,22 @@ describe('conversation', () => {
     await pressControl(/Try again/);
 
     await waitFor(() => expect(socket.messages).toHaveLength(2));
+  });
+
+  test('older messages load at the end of the list', async () => {
+    const { api } = await openCommunity();
+    api.on(MESSAGES_ROUTE, ({ params }) =>
+      params.cursor
+        ? buildPage([buildMessage('older', '2027-03-09T14:00:00Z')])
+        : buildPage([buildMessage('newer')], 'cursor'),
+    );
+    await pressControl('Messages', 'tab');
+    await pressControl(/Marina Costa/);
+
+    const newer = await screen.findByText('newer');
+    await runAndSettle(() => fireEvent(newer, 'endReached'));
+
+    expect(screen.getByText('older')).toBeVisible();
   });
 
   test('a message that arrives on screen is marked read', async () => {
