@@ -1,10 +1,11 @@
-import { createChild, listRecords } from './support/api';
+import { createChild, getSeedMember, listRecords } from './support/api';
 import {
   chooseDate,
   chooseOption,
   expect,
   getField,
   getText,
+  openApp,
   openTab,
   pressButton,
   test,
@@ -188,6 +189,31 @@ test.describe('dragging in the week', () => {
 
     await expect(page.getByTestId('dragged-item')).toHaveCount(0);
     await expect(getColumnItem(page, '2027-03-10')).toBeVisible();
+  });
+});
+
+test.describe('a lesson made from the library opens in one tap', () => {
+  async function openLibraryLesson(page) {
+    await pressButton(page, `Open lesson: ${LESSON}`);
+    await expect(page.getByRole('heading', { name: LESSON, exact: true })).toBeVisible();
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, await getSeedMember('member'));
+    await openTab(page, 'Plan');
+  });
+
+  test('from Today', ({ page }) => openLibraryLesson(page));
+
+  test('from the week', async ({ page }) => {
+    await openTab(page, 'Week');
+    await openLibraryLesson(page);
+  });
+
+  test('from its unit', async ({ page }) => {
+    await pressButton(page, 'Units and lessons');
+    await pressRow(page, 'Fables');
+    await openLibraryLesson(page);
   });
 });
 

@@ -26,10 +26,10 @@ export function buildPlanEntries(items) {
 }
 
 /** Stores a unit on a `FakeApi`. `lessons` maps each title to its item's date, or to null. */
-export function addUnit({ syncServer }, childId, lessons, lessonOverrides = {}) {
+export function addUnit({ syncServer }, childId, lessons) {
   const unitId = syncServer.addEntity('units', { childId, title: 'Fables', subject: 'portuguese' });
   for (const [order, [title, dueDate]] of Object.entries(lessons).entries()) {
-    const fields = { unitId, title, order, libraryItemId: null, ...lessonOverrides };
+    const fields = { unitId, title, order, libraryItemId: null };
     const lessonId = syncServer.addEntity('lessons', fields);
     if (dueDate) syncServer.addEntity('planItems', { childId, lessonId, step: 'reading', dueDate });
   }

@@ -2,7 +2,8 @@
 
 A lesson in plan.json is `[English, Portuguese, day offset?, step?]`. With an offset it is due on
 that day, and done if an unlinked record of its child and subject has that date. Without one it
-takes the unit's next weekday after today; a unit with no weekdays leaves it unscheduled.
+takes the unit's next weekday after today; a unit with no weekdays leaves it unscheduled. A lesson
+with the title of a library lesson links to it.
 """
 
 import json
@@ -15,6 +16,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from candeia.database import db
+from candeia.library.models import LibraryItemRow
 from candeia.records.models import RecordRow
 from candeia.sync.models import CollectionName
 from dev.server.seed.context import SeedContext, create_entity
@@ -47,10 +49,12 @@ def _seed_unit(context: SeedContext, unit: dict[str, Any]) -> None:
     )
     future_dates = _iterate_future_dates(context, unit["weekdays"])
     for order, (english, portuguese, *timing) in enumerate(unit["lessons"]):
+        title = context.choose_text(english, portuguese)
+        library_item_id = db.session.scalar(select(LibraryItemRow.id).filter_by(lesson_title=title))
         lesson_id = create_entity(
             member,
             CollectionName.LESSONS,
-            {"unitId": unit_id, "order": order, "title": context.choose_text(english, portuguese)},
+            {"unitId": unit_id, "order": order, "title": title, "libraryItemId": library_item_id},
         )
         due_date = context.get_date(timing[0]) if timing else next(future_dates, None)
         if due_date is None:
