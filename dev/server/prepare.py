@@ -18,7 +18,8 @@ def prepare_database() -> None:
     except psycopg.OperationalError as error:
         cause = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is not reachable; start it or set DATABASE_URL ({cause})")
-    with create_development_app().app_context():
+    # The seed calls service functions, whose rate limits need a request.
+    with create_development_app().test_request_context():
         upgrade()
         seed_database(Language(os.environ.get("SEED_LOCALE", "en")))
 

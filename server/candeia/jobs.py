@@ -9,6 +9,10 @@ from flask import Flask
 
 BEAT_SCHEDULE = {
     "expire-plans": {"task": "candeia.accounts.tasks.expire_plans", "schedule": crontab(minute=5)},
+    "follow-up-deletions": {
+        "task": "candeia.privacy.tasks.follow_up_deletions",
+        "schedule": crontab(minute=20),
+    },
 }
 
 

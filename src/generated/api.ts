@@ -11,11 +11,14 @@ export const addTagTypes = [
   "plans",
   "library",
   "moderation",
+  "privacy",
   "notifications",
   "media",
   "records",
   "regions",
+  "staff",
   "sync",
+  "support",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -349,6 +352,31 @@ const injectedRtkApi = api
         }),
         providesTags: ["moderation"],
       }),
+      cancelDeletionRequest: build.mutation<
+        CancelDeletionRequestApiResponse,
+        CancelDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: "DELETE" }),
+        invalidatesTags: ["privacy"],
+      }),
+      getDeletionRequest: build.query<
+        GetDeletionRequestApiResponse,
+        GetDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request` }),
+        providesTags: ["privacy"],
+      }),
+      createDeletionRequest: build.mutation<
+        CreateDeletionRequestApiResponse,
+        CreateDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/deletion-request`,
+          method: "POST",
+          body: queryArg.deletionConfirmation,
+        }),
+        invalidatesTags: ["privacy"],
+      }),
       getNotificationSettings: build.query<
         GetNotificationSettingsApiResponse,
         GetNotificationSettingsApiArg
@@ -366,6 +394,17 @@ const injectedRtkApi = api
           body: queryArg.notificationSettings,
         }),
         invalidatesTags: ["notifications"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["accounts"],
       }),
       getUnreadCounts: build.query<
         GetUnreadCountsApiResponse,
@@ -625,6 +664,19 @@ const injectedRtkApi = api
           invalidatesTags: ["moderation"],
         },
       ),
+      listStaffActions: build.query<
+        ListStaffActionsApiResponse,
+        ListStaffActionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/actions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["staff"],
+      }),
       listCoordinatorApplications: build.query<
         ListCoordinatorApplicationsApiResponse,
         ListCoordinatorApplicationsApiArg
@@ -636,7 +688,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["villas"],
+        providesTags: ["staff"],
       }),
       approveCoordinatorApplication: build.mutation<
         ApproveCoordinatorApplicationApiResponse,
@@ -646,7 +698,7 @@ const injectedRtkApi = api
           url: `/staff/coordinator-applications/${queryArg.id}/approve`,
           method: "POST",
         }),
-        invalidatesTags: ["villas"],
+        invalidatesTags: ["staff"],
       }),
       rejectCoordinatorApplication: build.mutation<
         RejectCoordinatorApplicationApiResponse,
@@ -657,7 +709,30 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.applicationRejection,
         }),
-        invalidatesTags: ["villas"],
+        invalidatesTags: ["staff"],
+      }),
+      listDeletionQueue: build.query<
+        ListDeletionQueueApiResponse,
+        ListDeletionQueueApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/deletion-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["staff"],
+      }),
+      completeDeletionRequest: build.mutation<
+        CompleteDeletionRequestApiResponse,
+        CompleteDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/deletion-requests/${queryArg.id}/complete`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staff"],
       }),
       listAllLibraryItems: build.query<
         ListAllLibraryItemsApiResponse,
@@ -670,7 +745,27 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["library"],
+        providesTags: ["staff"],
+      }),
+      searchMembers: build.query<SearchMembersApiResponse, SearchMembersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/members`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              query: queryArg.query,
+            },
+          }),
+          providesTags: ["staff"],
+        },
+      ),
+      getStaffMember: build.query<
+        GetStaffMemberApiResponse,
+        GetStaffMemberApiArg
+      >({
+        query: (queryArg) => ({ url: `/staff/members/${queryArg.id}` }),
+        providesTags: ["staff"],
       }),
       getMemberEntitlements: build.query<
         GetMemberEntitlementsApiResponse,
@@ -679,7 +774,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/members/${queryArg.id}/entitlements`,
         }),
-        providesTags: ["library"],
+        providesTags: ["staff"],
       }),
       setMemberEntitlements: build.mutation<
         SetMemberEntitlementsApiResponse,
@@ -690,7 +785,7 @@ const injectedRtkApi = api
           method: "PUT",
           body: queryArg.entitlementUpdate,
         }),
-        invalidatesTags: ["library"],
+        invalidatesTags: ["staff"],
       }),
       setMemberPlan: build.mutation<
         SetMemberPlanApiResponse,
@@ -701,7 +796,110 @@ const injectedRtkApi = api
           method: "PUT",
           body: queryArg.planUpdate,
         }),
-        invalidatesTags: ["accounts"],
+        invalidatesTags: ["staff"],
+      }),
+      reinstateMember: build.mutation<
+        ReinstateMemberApiResponse,
+        ReinstateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/members/${queryArg.id}/suspension`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["staff"],
+      }),
+      suspendMember: build.mutation<
+        SuspendMemberApiResponse,
+        SuspendMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/members/${queryArg.id}/suspension`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["staff"],
+      }),
+      getQueueCounts: build.query<
+        GetQueueCountsApiResponse,
+        GetQueueCountsApiArg
+      >({
+        query: () => ({ url: `/staff/queue-counts` }),
+        providesTags: ["staff"],
+      }),
+      listReportedTargets: build.query<
+        ListReportedTargetsApiResponse,
+        ListReportedTargetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["staff"],
+      }),
+      removeReportedTarget: build.mutation<
+        RemoveReportedTargetApiResponse,
+        RemoveReportedTargetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reports/${queryArg.targetType}/${queryArg.id}/remove`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staff"],
+      }),
+      restoreReportedTarget: build.mutation<
+        RestoreReportedTargetApiResponse,
+        RestoreReportedTargetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reports/${queryArg.targetType}/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staff"],
+      }),
+      listTicketQueue: build.query<
+        ListTicketQueueApiResponse,
+        ListTicketQueueApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            topic: queryArg.topic,
+          },
+        }),
+        providesTags: ["staff"],
+      }),
+      getMemberTicket: build.query<
+        GetMemberTicketApiResponse,
+        GetMemberTicketApiArg
+      >({
+        query: (queryArg) => ({ url: `/staff/tickets/${queryArg.id}` }),
+        providesTags: ["staff"],
+      }),
+      closeMemberTicket: build.mutation<
+        CloseMemberTicketApiResponse,
+        CloseMemberTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/tickets/${queryArg.id}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staff"],
+      }),
+      replyToMemberTicket: build.mutation<
+        ReplyToMemberTicketApiResponse,
+        ReplyToMemberTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/tickets/${queryArg.id}/messages`,
+          method: "POST",
+          body: queryArg.staffTicketReply,
+        }),
+        invalidatesTags: ["staff"],
       }),
       pullChanges: build.query<PullChangesApiResponse, PullChangesApiArg>({
         query: (queryArg) => ({
@@ -719,6 +917,48 @@ const injectedRtkApi = api
           body: queryArg.pushRequest,
         }),
         invalidatesTags: ["sync"],
+      }),
+      listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
+        query: (queryArg) => ({
+          url: `/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["support"],
+      }),
+      createTicket: build.mutation<CreateTicketApiResponse, CreateTicketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tickets`,
+            method: "POST",
+            body: queryArg.newTicket,
+          }),
+          invalidatesTags: ["support"],
+        },
+      ),
+      getTicket: build.query<GetTicketApiResponse, GetTicketApiArg>({
+        query: (queryArg) => ({ url: `/tickets/${queryArg.id}` }),
+        providesTags: ["support"],
+      }),
+      closeTicket: build.mutation<CloseTicketApiResponse, CloseTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/tickets/${queryArg.id}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      addTicketMessage: build.mutation<
+        AddTicketMessageApiResponse,
+        AddTicketMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tickets/${queryArg.id}/messages`,
+          method: "POST",
+          body: queryArg.newTicketMessage,
+        }),
+        invalidatesTags: ["support"],
       }),
       listUnits: build.query<ListUnitsApiResponse, ListUnitsApiArg>({
         query: (queryArg) => ({
@@ -1010,6 +1250,16 @@ export type ListBlockedMembersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CancelDeletionRequestApiResponse = unknown;
+export type CancelDeletionRequestApiArg = void;
+export type GetDeletionRequestApiResponse =
+  /** status 200 OK */ OwnDeletionRequest;
+export type GetDeletionRequestApiArg = void;
+export type CreateDeletionRequestApiResponse =
+  /** status 201 Created */ DeletionRequest;
+export type CreateDeletionRequestApiArg = {
+  deletionConfirmation: DeletionConfirmation;
+};
 export type GetNotificationSettingsApiResponse =
   /** status 200 OK */ NotificationSettings;
 export type GetNotificationSettingsApiArg = void;
@@ -1017,6 +1267,10 @@ export type SetNotificationSettingsApiResponse =
   /** status 200 OK */ NotificationSettings;
 export type SetNotificationSettingsApiArg = {
   notificationSettings: NotificationSettings;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
 };
 export type GetUnreadCountsApiResponse = /** status 200 OK */ UnreadCounts;
 export type GetUnreadCountsApiArg = void;
@@ -1146,6 +1400,11 @@ export type CreateReportApiResponse = /** status 201 Created */ ReportReceipt;
 export type CreateReportApiArg = {
   newReport: NewReport;
 };
+export type ListStaffActionsApiResponse = /** status 200 OK */ StaffActionPage;
+export type ListStaffActionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListCoordinatorApplicationsApiResponse =
   /** status 200 OK */ CoordinatorApplicationPage;
 export type ListCoordinatorApplicationsApiArg = {
@@ -1162,11 +1421,31 @@ export type RejectCoordinatorApplicationApiArg = {
   id: string;
   applicationRejection: ApplicationRejection;
 };
+export type ListDeletionQueueApiResponse =
+  /** status 200 OK */ QueuedDeletionRequestPage;
+export type ListDeletionQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CompleteDeletionRequestApiResponse = unknown;
+export type CompleteDeletionRequestApiArg = {
+  id: string;
+};
 export type ListAllLibraryItemsApiResponse =
   /** status 200 OK */ LibraryItemPage;
 export type ListAllLibraryItemsApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type SearchMembersApiResponse = /** status 200 OK */ StaffMemberPage;
+export type SearchMembersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  query?: string;
+};
+export type GetStaffMemberApiResponse = /** status 200 OK */ StaffMember;
+export type GetStaffMemberApiArg = {
+  id: string;
 };
 export type GetMemberEntitlementsApiResponse =
   /** status 200 OK */ MemberEntitlements;
@@ -1179,10 +1458,56 @@ export type SetMemberEntitlementsApiArg = {
   id: string;
   entitlementUpdate: EntitlementUpdate;
 };
-export type SetMemberPlanApiResponse = /** status 200 OK */ Account;
+export type SetMemberPlanApiResponse = /** status 200 OK */ StaffMember;
 export type SetMemberPlanApiArg = {
   id: string;
   planUpdate: PlanUpdate;
+};
+export type ReinstateMemberApiResponse = unknown;
+export type ReinstateMemberApiArg = {
+  id: string;
+};
+export type SuspendMemberApiResponse = unknown;
+export type SuspendMemberApiArg = {
+  id: string;
+};
+export type GetQueueCountsApiResponse = /** status 200 OK */ QueueCounts;
+export type GetQueueCountsApiArg = void;
+export type ListReportedTargetsApiResponse =
+  /** status 200 OK */ ReportedTargetPage;
+export type ListReportedTargetsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveReportedTargetApiResponse = unknown;
+export type RemoveReportedTargetApiArg = {
+  id: string;
+  targetType: ReportTargetType;
+};
+export type RestoreReportedTargetApiResponse = unknown;
+export type RestoreReportedTargetApiArg = {
+  id: string;
+  targetType: ReportTargetType;
+};
+export type ListTicketQueueApiResponse = /** status 200 OK */ TicketPage;
+export type ListTicketQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: TicketStatus;
+  topic?: TicketTopic | null;
+};
+export type GetMemberTicketApiResponse = /** status 200 OK */ TicketDetail;
+export type GetMemberTicketApiArg = {
+  id: string;
+};
+export type CloseMemberTicketApiResponse = unknown;
+export type CloseMemberTicketApiArg = {
+  id: string;
+};
+export type ReplyToMemberTicketApiResponse = unknown;
+export type ReplyToMemberTicketApiArg = {
+  id: string;
+  staffTicketReply: StaffTicketReply;
 };
 export type PullChangesApiResponse = /** status 200 OK */ PullResponse;
 export type PullChangesApiArg = {
@@ -1191,6 +1516,28 @@ export type PullChangesApiArg = {
 export type PushChangesApiResponse = /** status 200 OK */ PushResponse;
 export type PushChangesApiArg = {
   pushRequest: PushRequest;
+};
+export type ListTicketsApiResponse = /** status 200 OK */ TicketPage;
+export type ListTicketsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTicketApiResponse = /** status 201 Created */ TicketDetail;
+export type CreateTicketApiArg = {
+  newTicket: NewTicket;
+};
+export type GetTicketApiResponse = /** status 200 OK */ TicketDetail;
+export type GetTicketApiArg = {
+  id: string;
+};
+export type CloseTicketApiResponse = unknown;
+export type CloseTicketApiArg = {
+  id: string;
+};
+export type AddTicketMessageApiResponse = unknown;
+export type AddTicketMessageApiArg = {
+  id: string;
+  newTicketMessage: NewTicketMessage;
 };
 export type ListUnitsApiResponse = /** status 200 OK */ UnitPage;
 export type ListUnitsApiArg = {
@@ -1548,6 +1895,19 @@ export type MemberPage = {
   items: MemberSummary[];
   nextCursor: string | null;
 };
+export type DeletionStatus = "pending" | "done";
+export type DeletionRequest = {
+  dueAt: string;
+  id: string;
+  requestedAt: string;
+  status: DeletionStatus;
+};
+export type OwnDeletionRequest = {
+  request: DeletionRequest | null;
+};
+export type DeletionConfirmation = {
+  confirmation: string;
+};
 export type NotificationType =
   | "like"
   | "comment"
@@ -1558,6 +1918,10 @@ export type NotificationType =
   | "achievement";
 export type NotificationSettings = {
   disabledTypes: NotificationType[];
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type UnreadCounts = {
   messageCount: number;
@@ -1726,6 +2090,18 @@ export type NewReport = {
   targetId: string;
   targetType: ReportTargetType;
 };
+export type StaffAction = {
+  action: string;
+  createdAt: string;
+  id: string;
+  staffEmail: string | null;
+  targetEmail: string | null;
+  targetId: string | null;
+};
+export type StaffActionPage = {
+  items: StaffAction[];
+  nextCursor: string | null;
+};
 export type CoordinatorApplicationPage = {
   items: CoordinatorApplication[];
   nextCursor: string | null;
@@ -1761,6 +2137,32 @@ export type VillaDetail = {
 export type ApplicationRejection = {
   reason: string;
 };
+export type StaffMember = {
+  createdAt: string;
+  displayName: string;
+  email: string;
+  id: string;
+  isSuspended: boolean;
+  planEndsAt: string | null;
+  planStatus: PlanStatus;
+  region: string | null;
+  role: Role;
+};
+export type QueuedDeletionRequest = {
+  dueAt: string;
+  id: string;
+  member: StaffMember;
+  requestedAt: string;
+  status: DeletionStatus;
+};
+export type QueuedDeletionRequestPage = {
+  items: QueuedDeletionRequest[];
+  nextCursor: string | null;
+};
+export type StaffMemberPage = {
+  items: StaffMember[];
+  nextCursor: string | null;
+};
 export type MemberEntitlements = {
   libraryItemIds: string[];
   userId: string;
@@ -1771,6 +2173,67 @@ export type EntitlementUpdate = {
 export type PlanUpdate = {
   planEndsAt?: string | null;
   planStatus: PlanStatus;
+};
+export type QueueCounts = {
+  applications: number;
+  deletions: number;
+  reports: number;
+  tickets: number;
+};
+export type ReportedTarget = {
+  author: StaffMember | null;
+  firstReportedAt: string;
+  isHidden: boolean;
+  photoPath: string | null;
+  reasons: string[];
+  targetId: string;
+  targetType: ReportTargetType;
+  text: string;
+};
+export type ReportedTargetPage = {
+  items: ReportedTarget[];
+  nextCursor: string | null;
+};
+export type TicketStatus = "open" | "answered" | "closed";
+export type TicketTopic =
+  "account" | "plan" | "materials" | "app_problem" | "other";
+export type Ticket = {
+  appVersion: string;
+  createdAt: string;
+  excerpt: string;
+  id: string;
+  member: MemberSummary;
+  status: TicketStatus;
+  topic: TicketTopic;
+  unsentChangeCount: number;
+};
+export type TicketPage = {
+  items: Ticket[];
+  nextCursor: string | null;
+};
+export type TicketSender = "user" | "staff";
+export type TicketMessage = {
+  at: string;
+  from: TicketSender;
+  id: string;
+  text: string;
+};
+export type TicketDetail = {
+  appVersion: string;
+  createdAt: string;
+  excerpt: string;
+  id: string;
+  member: MemberSummary;
+  messages: TicketMessage[];
+  status: TicketStatus;
+  topic: TicketTopic;
+  unsentChangeCount: number;
+};
+export type StaffTicketReply = {
+  id: string;
+  /** The latest message that the author read. A later one answers 409. */
+  lastMessageId?: string | null;
+  text: string;
 };
 export type CollectionName =
   | "children"
@@ -1829,6 +2292,17 @@ export type Mutation = {
 };
 export type PushRequest = {
   mutations: Mutation[];
+};
+export type NewTicket = {
+  appVersion: string;
+  id: string;
+  text: string;
+  topic: TicketTopic;
+  unsentChangeCount: number;
+};
+export type NewTicketMessage = {
+  id: string;
+  text: string;
 };
 export type UnitPage = {
   items: Unit[];
@@ -1913,8 +2387,12 @@ export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
   useListBlockedMembersQuery,
+  useCancelDeletionRequestMutation,
+  useGetDeletionRequestQuery,
+  useCreateDeletionRequestMutation,
   useGetNotificationSettingsQuery,
   useSetNotificationSettingsMutation,
+  useChangePasswordMutation,
   useGetUnreadCountsQuery,
   useGetOwnVillasQuery,
   useUploadMediaMutation,
@@ -1944,15 +2422,35 @@ export const {
   usePutRecordMutation,
   useSearchRegionsQuery,
   useCreateReportMutation,
+  useListStaffActionsQuery,
   useListCoordinatorApplicationsQuery,
   useApproveCoordinatorApplicationMutation,
   useRejectCoordinatorApplicationMutation,
+  useListDeletionQueueQuery,
+  useCompleteDeletionRequestMutation,
   useListAllLibraryItemsQuery,
+  useSearchMembersQuery,
+  useGetStaffMemberQuery,
   useGetMemberEntitlementsQuery,
   useSetMemberEntitlementsMutation,
   useSetMemberPlanMutation,
+  useReinstateMemberMutation,
+  useSuspendMemberMutation,
+  useGetQueueCountsQuery,
+  useListReportedTargetsQuery,
+  useRemoveReportedTargetMutation,
+  useRestoreReportedTargetMutation,
+  useListTicketQueueQuery,
+  useGetMemberTicketQuery,
+  useCloseMemberTicketMutation,
+  useReplyToMemberTicketMutation,
   usePullChangesQuery,
   usePushChangesMutation,
+  useListTicketsQuery,
+  useCreateTicketMutation,
+  useGetTicketQuery,
+  useCloseTicketMutation,
+  useAddTicketMessageMutation,
   useListUnitsQuery,
   useDeleteUnitMutation,
   usePutUnitMutation,

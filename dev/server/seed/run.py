@@ -10,6 +10,7 @@ from dev.server.seed.context import SeedContext
 from dev.server.seed.library import seed_library
 from dev.server.seed.plan import seed_plan
 from dev.server.seed.records import seed_records
+from dev.server.seed.support import seed_support
 from dev.server.seed.villas import seed_villas
 
 SEED_STEPS = (
@@ -19,6 +20,7 @@ SEED_STEPS = (
     seed_plan,
     seed_community,
     seed_villas,
+    seed_support,
 )
 
 

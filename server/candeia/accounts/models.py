@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
+from sqlalchemy import Computed, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from candeia.clock import get_publisher_date
@@ -22,6 +23,7 @@ class PlanStatus(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "created_at", "id"),)
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
@@ -29,7 +31,7 @@ class User(Base):
     display_name: Mapped[str] = mapped_column(default="")
     region_id: Mapped[str | None]
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
-    role: Mapped[Role] = mapped_column(default=Role.MEMBER)
+    role: Mapped[Role] = mapped_column(default=Role.MEMBER, index=True)
     plan_status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.NONE)
     plan_ends_at: Mapped[date | None]
     push_token: Mapped[str | None]
@@ -37,6 +39,15 @@ class User(Base):
     terms_accepted_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+    # The name and email in the form of `fold_text`.
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "lower(regexp_replace(normalize(display_name || ' ' || email, NFD), "
+            r"'[\u0300-\u036f]', '', 'g'))",
+            persisted=True,
+        ),
+        deferred=True,
+    )
 
     @property
     def current_plan_status(self) -> PlanStatus:

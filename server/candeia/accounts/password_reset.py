@@ -1,6 +1,7 @@
 import hashlib
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
@@ -35,11 +36,11 @@ def lock_reset_token_user(token: str) -> User | None:
     )
 
 
-def replace_password(user: User, password: str) -> None:
-    """Set the password, and invalidate every reset link and signed-in device of `user`."""
+def replace_password(user: User, password: str, kept_session_id: UUID | None = None) -> None:
+    """Set the password, and invalidate every reset link and every other session of `user`."""
     user.password_hash = hash_password(password)
     db.session.execute(delete(PasswordResetToken).where(PasswordResetToken.user_id == user.id))
-    revoke_all_sessions(user.id)
+    revoke_all_sessions(user.id, kept_session_id)
 
 
 def _hash_token(token: str) -> str:

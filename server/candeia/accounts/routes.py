@@ -6,17 +6,20 @@ from candeia.accounts import service, sessions
 from candeia.accounts.access import (
     Access,
     authorize_request,
+    check_not_suspended,
     get_current_session_id,
     get_current_user,
     load_session_user,
 )
 from candeia.accounts.models import Role
+from candeia.accounts.password_reset import replace_password
+from candeia.accounts.passwords import verify_password
 from candeia.accounts.rate_limits import RESET_LIMIT, SIGN_IN_LIMIT, check_auth_rate_limits
 from candeia.accounts.schemas import (
     Account,
     AccountUpdate,
+    PasswordChange,
     PasswordResetRequest,
-    PlanUpdate,
     PublisherInfo,
     SignInRequest,
     SignUpRequest,
@@ -24,9 +27,9 @@ from candeia.accounts.schemas import (
 )
 from candeia.accounts.tasks import send_reset_mail
 from candeia.config import get_settings
+from candeia.errors import FieldError
 from candeia.pages import get_request_language
 from candeia.routing import ApiBlueprint
-from candeia.schemas import IdPath
 
 blueprint = ApiBlueprint("accounts")
 blueprint.flask_blueprint.before_app_request(authorize_request)
@@ -47,7 +50,9 @@ def sign_up(body: SignUpRequest) -> TokenPair:
 @blueprint.post("/auth/signin", access=Access.PUBLIC)
 def sign_in(body: SignInRequest) -> TokenPair:
     check_auth_rate_limits("sign-in", body.email, SIGN_IN_LIMIT)
-    return sessions.create_session(sessions.authenticate_user(body.email, body.password))
+    user = sessions.authenticate_user(body.email, body.password)
+    check_not_suspended(user)
+    return sessions.create_session(user)
 
 
 @blueprint.post("/auth/refresh", access=Access.PUBLIC)
@@ -83,8 +88,11 @@ def update_account(body: AccountUpdate) -> Account:
     return service.describe_account(user)
 
 
-@blueprint.put("/staff/members/<uuid:id>/plan", access=Access.STAFF)
-def set_member_plan(path: IdPath, body: PlanUpdate) -> Account:
-    member = service.get_user(path.id)
-    service.set_plan(member, body.plan_status, body.plan_ends_at)
-    return service.describe_account(member)
+@blueprint.put("/me/password")
+def change_password(body: PasswordChange) -> None:
+    """Signs out every other device."""
+    user = get_current_user()
+    check_auth_rate_limits("sign-in", user.email, SIGN_IN_LIMIT)
+    if not verify_password(user.password_hash, body.current_password):
+        raise FieldError("currentPassword", "wrong_password", "does not match the account")
+    replace_password(user, body.new_password, kept_session_id=get_current_session_id())

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, BeforeValidator, Field, StrictBool, field_v
 from pydantic_core import PydanticCustomError
 
 from candeia.accounts.models import PlanStatus, Role
+from candeia.pagination import Page, PageQuery
 from candeia.regions.schemas import GeoPoint
 from candeia.regions.service import RegionId
 from candeia.schemas import ApiModel, Language, Line, RequestModel, check_characters
@@ -116,3 +117,30 @@ class AccountUpdate(RequestModel):
 class PlanUpdate(RequestModel):
     plan_status: PlanStatus
     plan_ends_at: date | None = None
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class StaffMember(ApiModel):
+    """An account as staff see it."""
+
+    id: UUID
+    email: str
+    display_name: str
+    region: str | None
+    role: Role
+    plan_status: PlanStatus
+    plan_ends_at: date | None
+    is_suspended: bool
+    created_at: datetime
+
+
+class StaffMemberPage(Page[StaffMember]):
+    pass
+
+
+class MemberSearchQuery(PageQuery):
+    query: Line = Field(default="", max_length=100)

@@ -3,7 +3,6 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import delete, select
 
-from candeia.accounts.access import check_not_suspended
 from candeia.accounts.models import AuthSession, User
 from candeia.accounts.passwords import hash_password, verify_password
 from candeia.accounts.schemas import TokenPair
@@ -20,7 +19,6 @@ def authenticate_user(email: str, password: str) -> User:
         # Costs as much as a check, so the response time does not reveal which emails exist.
         hash_password(password)
     elif verify_password(user.password_hash, password):
-        check_not_suspended(user)
         return user
     raise ApiError(401, "invalid_credentials", "email and password do not match an account")
 
@@ -45,6 +43,8 @@ def revoke_session(user_id: UUID, session_id: UUID) -> None:
     access_changed.send(user_id)
 
 
-def revoke_all_sessions(user_id: UUID) -> None:
-    db.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+def revoke_all_sessions(user_id: UUID, kept_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
+    )
     access_changed.send(user_id)

@@ -8,10 +8,10 @@ from candeia.accounts.wording import RESET_WORDING
 from candeia.clock import get_publisher_date
 from candeia.config import get_settings
 from candeia.database import commit_transaction, db
-from candeia.mail import MailContent, send_mail
+from candeia.mail import MailContent, mail_task, send_mail
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=8)
+@mail_task
 def send_reset_mail(email: str) -> None:
     """Look the address up here, so the request is the same for known and unknown addresses."""
     user = db.session.scalar(select(User).where(User.email == email))

@@ -110,3 +110,6 @@ button {
 .error {
   color: var(--danger);
 }
+.danger {
+  background: var(--danger);
+}

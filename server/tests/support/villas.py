@@ -32,9 +32,9 @@ def approve_application(staff, application_id):
     return staff.post(f"/staff/coordinator-applications/{application_id}/approve")
 
 
-def create_villa(coordinator, **application_fields):
+def create_villa(coordinator, staff=None, **application_fields):
     """Return the URL of a new villa."""
-    staff = create_member(coordinator.app, role="staff")
+    staff = staff or create_member(coordinator.app, role="staff")
     application_id = submit_application(coordinator, **application_fields).json["id"]
     return f"/villas/{approve_application(staff, application_id).json['id']}"
 
