@@ -42,7 +42,9 @@ test('closing a draft without saving creates no record', async ({ page }) => {
   expect(await listRecords(member)).toEqual([]);
 });
 
-test('an answer cites a lesson that opens, and is still there after a restart', async ({ page }) => {
+test('an answer cites a lesson that opens, and is still there after a restart', async ({
+  page,
+}) => {
   await openApp(page, await createLibraryMember());
   await pressButton(page, 'Open assistant');
   await openTab(page, 'Question');

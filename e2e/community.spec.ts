@@ -20,15 +20,11 @@ import {
   pressInCard,
   reportPost,
 } from './support/community';
+import { sendMessage } from './support/library';
 import { getRecordCard } from './support/records';
 
 function createPair() {
   return Promise.all([createMember(), createMember({ displayName: 'Marina Costa' })]);
-}
-
-async function sendText(page, fieldName, text) {
-  await getField(page, fieldName).fill(text);
-  await pressButton(page, 'Send');
 }
 
 async function openProfileOfAuthor(page, postText, name) {
@@ -45,7 +41,7 @@ async function startChat(page, secondPage) {
   await openCommunity(page, ana);
   await openProfileOfAuthor(page, post.text, 'Marina Costa');
   await pressButton(page, 'Message');
-  await sendText(page, 'Message', 'Good morning!');
+  await sendMessage(page, 'Message', 'Good morning!');
   await expect(secondPage.getByRole('tab', { name: 'Messages, 1' })).toBeVisible();
   await pressButton(secondPage, 'Dismiss');
   await getCard(secondPage, 'conversation', 'Good morning!').click();
@@ -72,7 +68,7 @@ test('a like and a comment notify the author, and the notification opens the pos
   await expect(post.getByRole('img')).toBeVisible();
   await pressInCard(post, 'Like, 0');
   await pressInCard(post, 'Comments, 0');
-  await sendText(marinaPage, 'Write a comment…', 'How tall?');
+  await sendMessage(marinaPage, 'Write a comment…', 'How tall?');
 
   await expect(getCard(page, 'notification-banner', 'Marina Costa commented')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Notifications, 3 unread' })).toBeVisible();
@@ -119,10 +115,10 @@ test('a chat loses and repeats nothing across a disconnection', async ({
   await startChat(page, marinaPage);
 
   await page.context().setOffline(true);
-  await sendText(page, 'Message', 'Written offline');
+  await sendMessage(page, 'Message', 'Written offline');
   await expect(getText(page, 'Waiting for a connection')).toBeVisible();
-  await sendText(marinaPage, 'Message', 'Missed one');
-  await sendText(marinaPage, 'Message', 'Missed two');
+  await sendMessage(marinaPage, 'Message', 'Missed one');
+  await sendMessage(marinaPage, 'Message', 'Missed two');
   await expect(getText(marinaPage, 'Sending…')).toHaveCount(0);
   await expect(getCard(page, 'message', 'Missed')).toHaveCount(0);
   await page.context().setOffline(false);
@@ -145,7 +141,7 @@ test('a block hides posts and stops messages until it is lifted', async ({
   await pressButton(page, 'Block');
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
   await expect(getCard(page, 'post', post.text)).toHaveCount(0);
-  await sendText(marinaPage, 'Message', 'Are you there?');
+  await sendMessage(marinaPage, 'Message', 'Are you there?');
   await expect(getText(marinaPage, 'Not sent. Tap for options.')).toBeVisible();
 
   await openMessages(page);
@@ -206,4 +202,33 @@ test('an expired plan closes the socket and leads to Plan inactive', async ({ pa
   await setPlan(ana, 'expired');
 
   await expect(page.getByRole('button', { name: 'Refresh' })).toBeVisible();
+});
+
+async function askUncoveredQuestion(page, text) {
+  await openApp(page, await createMember());
+  await pressButton(page, 'Open assistant');
+  await openTab(page, 'Question');
+  await sendMessage(page, 'Ask about teaching…', text);
+}
+
+test('an assistant answer with no citation offers to ask a group', async ({ page }) => {
+  const text = buildUniqueText('Which violin should we buy?');
+  await askUncoveredQuestion(page, text);
+
+  await pressButton(page, 'Ask a group');
+  await page.getByRole('radio', { name: 'Projects' }).click();
+  await pressButton(page, 'Ask');
+
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await expect(getCard(page, 'post', text)).toBeVisible();
+});
+
+test('an assistant reply can be reported', async ({ page }) => {
+  await askUncoveredQuestion(page, 'Which violin should we buy?');
+
+  await pressButton(page, 'Report this reply');
+  await page.getByRole('radio', { name: 'Wrong or misleading' }).click();
+  await pressButton(page, 'Send report');
+
+  await expect(getText(page, 'Thank you. The team will review it.')).toBeVisible();
 });

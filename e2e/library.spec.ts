@@ -22,7 +22,9 @@ async function expectBeansImage(page) {
   );
 }
 
-test('a lesson opened before is read offline, with its image, after a restart', async ({ page }) => {
+test('a lesson opened before is read offline, with its image, after a restart', async ({
+  page,
+}) => {
   await openApp(page, await createLibraryMember());
   await openPlantsModule(page);
   await pressCard(page, 'How seeds grow');

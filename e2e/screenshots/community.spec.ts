@@ -9,6 +9,7 @@ import {
   pressInCard,
   reportPost,
 } from '../support/community';
+import { getRecordCard } from '../support/records';
 import { captureScreen } from './capture';
 
 test('feed, post, report and profile', async ({ page }) => {
@@ -89,6 +90,27 @@ test('community of a new member', async ({ page }) => {
   }
   await getCard(page, 'notification-banner', 'Your post was reported').click();
   await captureScreen(page, 'post-hidden');
+});
+
+test('a new conversation, a block and the blocked list', async ({ page }) => {
+  await openCommunity(page, await createMember());
+  await pressInCard(getCard(page, 'post', 'Fractions finally clicked'), 'Marina Costa');
+  await pressButton(page, 'Message');
+  await captureScreen(page, 'conversation-new');
+  await pressButton(page, 'More options');
+  await page.getByRole('button', { name: 'Block Marina Costa' }).click();
+  await captureScreen(page, 'block');
+  await pressButton(page, 'Block');
+  await openMessages(page);
+  await pressButton(page, 'Blocked members');
+  await captureScreen(page, 'blocked-members');
+});
+
+test('sharing a record', async ({ page }) => {
+  await openApp(page, await getSeedMember('member'));
+  await getRecordCard(page, 'The beans sprouted').click();
+  await pressButton(page, 'Share with the community');
+  await captureScreen(page, 'share-record');
 });
 
 test.describe('in Portuguese', () => {
