@@ -27,7 +27,7 @@ class Settings(BaseSettings):
     assistant_model_url: HttpUrl | None = None
     assistant_model_name: str = "default"
     assistant_model_api_key: SecretStr | None = None
-    # The upper bound is below the app's timeout, so the app never abandons a counted request.
+    # The upper bound is below the app's timeout, so that the app outwaits a slow model.
     assistant_model_timeout_seconds: float = Field(default=30, gt=0, le=50)
 
 

@@ -10,11 +10,11 @@ from candeia.assistant.wording import WORDING
 from candeia.library.index import IndexedLesson, LanguageIndex, Mask, OwnedLibrary
 from candeia.library.terms import extract_terms
 
-MIN_COVERAGE = 0.45
+MIN_COVERAGE = 0.3
 UNKNOWN_TERM_PENALTY = 0.5
-PASSING_MENTION_WEIGHT = 0.6
+SINGLE_TERM_WEIGHTS = (0, 0.5, 1)
 MAX_LESSON_COUNT = 3
-MIN_CITED_SCORE_RATIO = 0.45
+MIN_CITED_SCORE_RATIO = 0.4
 MIN_SENTENCE_SCORE_RATIO = 0.7
 MAX_SENTENCE_COUNT = 4
 MAX_GUIDANCE_SENTENCE_COUNT = 2
@@ -65,13 +65,13 @@ def _measure_coverage(ranked: RankedLesson, query: Query) -> float:
         return 0
     penalty = UNKNOWN_TERM_PENALTY * query.sum_weights(query.unknown_terms)
     coverage = query.sum_weights(terms) / (query.sum_weights(query.topic_terms) + penalty)
-    if len(terms) > 1:
+    if len(terms) > 1 or terms <= set(ranked.lesson.title_terms):
         return coverage
-    # One shared word is often chance, unless the lesson is about that word.
+    # One shared word is often chance, and more so when only its stem is shared.
     [term] = terms
-    if ranked.lesson.count_terms()[term] > 1:
-        return coverage
-    return coverage * PASSING_MENTION_WEIGHT
+    is_repeated = ranked.lesson.count_terms()[term] > 1
+    is_exact = any(query.words[term].padded_text in s.folded_text for s in ranked.lesson.sentences)
+    return coverage * SINGLE_TERM_WEIGHTS[is_repeated + is_exact]
 
 
 def _select_passages(ranking: list[RankedLesson], query: Query) -> list[Passage]:

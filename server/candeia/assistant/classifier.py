@@ -1,5 +1,6 @@
 """Predicts the subject of a day's account, from the bundled examples and the imported library."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache, lru_cache
@@ -13,19 +14,31 @@ from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.naive_bayes import ComplementNB
 
 from candeia.library.index import LibraryIndex
-from candeia.library.terms import split_content_words, split_words, stem_word
+from candeia.library.terms import split_content_words, split_ngrams, split_words, stem_word
 from candeia.records.models import Subject
 from candeia.schemas import Language
 
 EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 NGRAM_LENGTH = 5
-NGRAM_WEIGHT = 0.5
-SMOOTHING = 0.3
+NGRAM_WEIGHT = 0.4
+SMOOTHING = 0.5
 # Meals, games and errands are also the setting of lessons, so they count for less.
-OTHER_SUBJECT_WEIGHT = 0.7
+OTHER_SUBJECT_WEIGHT = 0.85
 # Bounds the training time, and keeps a large library from outweighing parents' own vocabulary.
 MAX_LESSONS_PER_SUBJECT = 60
 MAX_SENTENCES_PER_LESSON = 10
+
+# In "we read about Rome", reading is the medium and not the subject.
+_MEDIUM = re.compile(
+    r"\b(?:read|reading|books?|chapters?|leu|lemos|leram|livros?|cap[ií]tulos?) (?:about|sobre)\b",
+    re.IGNORECASE,
+)
+_SHAPES = {
+    "number": re.compile(r"\d"),
+    "two numbers": re.compile(r"\d\D+\d"),
+    "operation": re.compile(r"\d ?[-+x*/=] ?\d|\d ?%"),
+    "year": re.compile(r"\b1[4-9]\d\d\b"),
+}
 
 
 @dataclass(frozen=True)
@@ -54,9 +67,8 @@ class SubjectClassifier:
     def predict_subject(self, text: str, language: Language, child_names: list[str]) -> Subject:
         # A child named Rosa or Victoria says nothing about the subject.
         name_words = set(split_words(" ".join(child_names)))
-        scores = self.score_subjects(
-            " ".join(word for word in split_words(text) if word not in name_words), language
-        )
+        tokens = (token for token in text.split() if name_words.isdisjoint(split_words(token)))
+        scores = self.score_subjects(" ".join(tokens), language)
         return max(scores, key=scores.__getitem__) if any(scores.values()) else Subject.OTHER
 
     def score_subjects(self, text: str, language: Language) -> dict[Subject, float]:
@@ -114,14 +126,11 @@ def _collect_library_examples(index: LibraryIndex) -> Iterator[Example]:
 
 
 def _extract_features(text: str, language: Language) -> list[str]:
-    all_words = split_content_words(text, language)
+    all_words = split_content_words(_MEDIUM.sub("", text), language)
     # Pairs keep neutral words, since "first world war" and "tell time" need theirs.
     pairs = [" ".join(pair) for pair in pairwise(stem_word(word, language) for word in all_words)]
     words = [word for word in all_words if word not in _read_neutral_words(language)]
-    ngrams = [
-        f"#{padded_word[start : start + NGRAM_LENGTH]}"
-        for padded_word in (f" {word} " for word in words)
-        for start in range(len(padded_word) - NGRAM_LENGTH + 1)
-    ]
+    ngrams = [f"#{ngram}" for word in words for ngram in split_ngrams(word, NGRAM_LENGTH)]
+    shapes = [f"<{name}>" for name, pattern in _SHAPES.items() if pattern.search(text)]
     stems = [stem_word(word, language) for word in words]
-    return [*stems, *(f"={word}" for word in words), *pairs, *ngrams]
+    return [*stems, *(f"={word}" for word in words), *pairs, *ngrams, *shapes]

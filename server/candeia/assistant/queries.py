@@ -26,8 +26,8 @@ _FRAMING_WORDS = {
         something someone thing hate dislike love like refuse struggle trouble difficulty
         difficult hard problem wrong worry worried normal ok okay able seem lesson homeschool home
         exactly actually already yet instead enough whenever during feel frustrated exhausted
-        overwhelmed improve difference between example kind type purpose main reason constantly 4
-        5 6 7 8 9 10 11 12 13 14
+        overwhelmed improve difference between example kind type purpose main reason constantly
+        new older younger 4 5 6 7 8 9 10 11 12 13 14
     """,
     Language.PORTUGUESE: """
         ensinar ensino aprender explicar explico ajudar mostrar apresentar começar treinar
@@ -38,8 +38,8 @@ _FRAMING_WORDS = {
         sempre nunca todo toda tudo algo alguém coisa odeia detesta adora gosta gostaria recusa
         dificuldade difícil problema errado preocupada normal consegue consigo parece lição aula
         casa lidar exatamente afinal gente bem vez serve existe durante enquanto sinto frustrada
-        exausta desanimada melhorar diferença exemplo tipo objetivo finalidade utilidade principal
-        motivo razão estamos vive hora 4 5 6 7 8 9 10 11 12 13 14
+        exausta desanimada novo melhorar diferença exemplo tipo objetivo finalidade utilidade
+        principal motivo razão estamos vive hora 4 5 6 7 8 9 10 11 12 13 14
     """,
 }
 FRAMING_TERMS = {
@@ -58,7 +58,8 @@ class QueryWord:
 
 @dataclass(frozen=True)
 class Query:
-    words: list[QueryWord]
+    words: dict[str, QueryWord]
+    """By term."""
     term_weights: dict[str, float]
     topic_terms: frozenset[str]
     unknown_terms: frozenset[str]
@@ -76,10 +77,10 @@ def build_query(text: str, index: LanguageIndex) -> Query:
     term_weights = {
         term: index.get_idf(term) * (1 if term in topic_terms else FRAMING_WEIGHT) for term in terms
     }
-    query_words = [
-        QueryWord(f" {word} ", tuple(split_ngrams(word, NGRAM_LENGTH)), term_weights[term])
-        for term, word in dict(zip(terms, words, strict=True)).items()
-    ]
+    query_words = {
+        term: QueryWord(f" {word} ", tuple(split_ngrams(word, NGRAM_LENGTH)), term_weights[term])
+        for term, word in zip(terms, words, strict=True)
+    }
     unknown_terms = frozenset(term for term in topic_terms if index.count_lessons(term) == 0)
     return Query(query_words, term_weights, topic_terms, unknown_terms, frozenset(pairwise(terms)))
 

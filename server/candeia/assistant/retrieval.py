@@ -27,7 +27,7 @@ EXACT_WORD_WEIGHT = 1.0
 CONTEXT_WEIGHT = 1.0
 LENGTH_PENALTY = 0.3
 TYPICAL_TERM_COUNT = 15
-MIN_RELATED_TERM_COUNT = 2
+MIN_RELATED_TERM_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -63,7 +63,7 @@ def find_related_lesson(
         for ranked in rank_lessons(index, mask, query)[:1]:
             topic_terms = ranked.matched_terms & query.topic_terms
             names_title = not topic_terms.isdisjoint(ranked.lesson.title_terms)
-            if len(topic_terms) + names_title > MIN_RELATED_TERM_COUNT:
+            if len(topic_terms) + names_title >= MIN_RELATED_TERM_COUNT:
                 return ranked
     return None
 
@@ -94,7 +94,7 @@ def _score_sentence(sentence: Sentence, query: Query) -> float:
     for pair in query.term_pairs.intersection(pairwise(sentence.terms)):
         score += PAIR_WEIGHT * query.sum_weights(pair)
     text = sentence.folded_text
-    for word in query.words:
+    for word in query.words.values():
         ngram_share = sum(ngram in text for ngram in word.ngrams) / len(word.ngrams)
         is_exact = word.padded_text in text
         score += word.weight * (NGRAM_WEIGHT * ngram_share + EXACT_WORD_WEIGHT * is_exact)

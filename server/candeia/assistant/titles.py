@@ -1,7 +1,7 @@
 """Builds a record's title from the phrase of the account that says most about its subject."""
 
 import re
-from collections.abc import Callable, Iterator
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from candeia.assistant.verbs import get_title_form, is_remark_verb
@@ -11,11 +11,15 @@ from candeia.schemas import Language
 from candeia.text import fold_text
 
 MAX_PHRASE_WORD_COUNT = 8
+MAX_ASIDE_WORD_COUNT = 3
 # An account usually opens with its main activity, so the first phrase that is relevant wins.
 MIN_SCORE_RATIO = 0.3
 VERBLESS_PHRASE_WEIGHT = 0.6
 
-_CLAUSE_BOUNDARY = re.compile(r"[,.:](?!\d)|[;!?\n()]|\s[-–—]\s")
+_NEGATION = re.compile(r"nao|nem|nunca|ninguem|not|never|nobody|\w+n['’]t")
+_GERUND = re.compile(r"(?!morning|evening)\w{2,}ing|(?!quando)\w+[aei]ndo")
+# A comma inside a list, as in "Egypt, Kenya and Peru", ends no clause.
+_CLAUSE_BOUNDARY = re.compile(r",(?!\d|(?: \w+,)* \w+ (?:and|e) )|[.:](?!\d)|[;!?\n()]|\s[-–—]\s")
 
 
 @dataclass(frozen=True)
@@ -26,6 +30,7 @@ class _PhraseWords:
     leading: list[str]
     articles: list[str]
     relative: list[str]
+    duration_verbs: list[str]
     conjunction: str
 
 
@@ -33,15 +38,16 @@ _WORDS = {
     Language.ENGLISH: _PhraseWords(
         endings=split_words("""
             but because then so while when after before until since today yesterday again
-            finally already himself herself themselves ourselves together is
+            finally already himself herself themselves ourselves together is this
         """),
         leading=split_words("""
-            about on to some more all of a an the his her their our with through over up out at we
-            he she they i and this morning afternoon day whole bit lot today yesterday was is
+            about on to some more all of a an the him his her their our with through over up out at
+            we he she they i and this morning afternoon day whole bit lot today yesterday was is
             finally really just also then
         """),
         articles=split_words("a an the some his her their our with of"),
         relative=split_words("we he she they i that"),
+        duration_verbs=["spent"],
         conjunction="and",
     ),
     Language.PORTUGUESE: _PhraseWords(
@@ -55,6 +61,7 @@ _WORDS = {
         """),
         articles=split_words("o os um uma uns do dos no ao pelo"),
         relative=["que"],
+        duration_verbs=split_words("ficou ficamos passamos"),
         conjunction="e",
     ),
 }
@@ -101,18 +108,33 @@ class _Clause:
             if self._may_be_verb(index) and (form := get_title_form(word, language)) is not None
         }
 
-    def find_phrases(self) -> Iterator[_Phrase]:
-        """Yield the words that follow each activity verb, or the clause itself if it has none."""
-        for verb_index, form in (self._verb_forms or {-1: ""}).items():
-            start = verb_index + 1
-            if form == "":
-                start = self._skip_leading_words(start)
-            end = self._find_phrase_end(start)
-            while end > start and self._is_dangling(end - 1):
-                end -= 1
-            if end > start:
-                text = " ".join([form, *self._words[start:end]]).strip()
-                yield _Phrase(text, 1 if self._verb_forms else VERBLESS_PHRASE_WEIGHT)
+    def find_phrases(self) -> list[_Phrase]:
+        """Return the words that follow each activity verb, or else the clause's opening."""
+        texts = [self._build_phrase(index + 1, form) for index, form in self._verb_forms.items()]
+        if any(texts):
+            return [_Phrase(text, 1) for text in texts if text]
+        opening = self._build_phrase(0, "")
+        return [_Phrase(opening, VERBLESS_PHRASE_WEIGHT)] if opening else []
+
+    def _build_phrase(self, start: int, verb_form: str) -> str:
+        if not verb_form:
+            start = self._skip_leading_words(self._find_topic_start(start) if start else start)
+        end = self._find_phrase_end(start)
+        while end > start and self._is_dangling(end - 1):
+            end -= 1
+        return " ".join([verb_form, *self._words[start:end]]).strip(" ,") if end > start else ""
+
+    def _find_topic_start(self, start: int) -> int:
+        """Skip the aside in "talked with Dad about Rome" and in "spent ages watching ants"."""
+        for index in range(start, min(start + MAX_ASIDE_WORD_COUNT + 1, len(self._words))):
+            word = self._folded_words[index]
+            is_aside = self._folded_words[start] in ("with", "com", "to")
+            follows_duration = self._folded_words[start - 1] in self._phrase_words.duration_verbs
+            if (is_aside and word in ("about", "sobre")) or (
+                follows_duration and _GERUND.fullmatch(word)
+            ):
+                return index
+        return start
 
     def _may_be_verb(self, index: int) -> bool:
         if self._folded_words[index] in self._name_words:
@@ -120,6 +142,8 @@ class _Clause:
         return index == 0 or (
             self._words[index].islower()
             and self._folded_words[index - 1] not in self._phrase_words.articles
+            # A gerund would drop the negation, and title what did not happen.
+            and not _NEGATION.fullmatch(self._folded_words[index - 1])
         )
 
     def _skip_leading_words(self, index: int) -> int:
@@ -139,7 +163,9 @@ class _Clause:
                 return index
         if limit == len(words):
             return limit
-        # The phrase is too long, so it ends before its last preposition, article or conjunction.
+        # The phrase is too long, so it ends at a conjunction, or else before its last stop word.
+        if self._phrase_words.conjunction in words[start + 3 : limit]:
+            return words.index(self._phrase_words.conjunction, start + 3)
         stop_words = STOP_WORDS[self._language]
         return max(
             (i for i in range(start + 2, limit + 1) if words[i] in stop_words), default=limit

@@ -48,7 +48,8 @@ _RULES = {
             retold=retelling grew=growing cut=cutting put=putting dug=digging caught=catching
             rode=riding fed=feeding wove=weaving spelt=spelling froze=freezing flew=flying
             bought=buying sold=selling paid=paying tied=tying dyed=dyeing split=splitting
-            rewrote=rewriting heard=hearing hid=hiding spun=spinning tore=tearing threw=throwing
+            rewrote=rewriting dealt=dealing held=holding shone=shining
+            heard=hearing hid=hiding spun=spinning tore=tearing threw=throwing
             learnt=learning learning=learning used=using set=setting swept=sweeping
         """),
         gerund_endings=((r"(?<=..)ied$", "ying"), (r"(?<=...)ed$", "ing")),

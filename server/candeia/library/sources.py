@@ -54,7 +54,8 @@ class SourceDirectory:
 
     def read_lesson(self, source_path: str) -> LessonSource:
         front_matter, markdown = split_front_matter(self._read_text(source_path))
-        markdown = decode_entities(markdown)
+        # Text pasted from a word processor can hold no other space, and would then never wrap.
+        markdown = decode_entities(markdown).replace("\u00a0", " ")
         if markup := find_unsupported_html(markdown):
             raise LessonError(f"HTML is not supported; write {markup} as Markdown")
         references = [

@@ -69,6 +69,8 @@ def test_account_is_tidied(account, language, expected):
         ("We studied long division with Tomás.", "en", "Long division"),
         ("She wrote a poem and he listened.", "en", "Writing a poem"),
         ("O Tomás mediu os feijões que plantamos.", "pt-BR", "Medindo os feijões que plantamos"),
+        ("Não pintou o mapa.", "pt-BR", "Não pintou o mapa"),
+        ("He spent ages watching the ants.", "en", "Watching the ants"),
         ("Fomos ao museu do café, foi ótimo.", "pt-BR", "Museu do café"),
     ],
 )
