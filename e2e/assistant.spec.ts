@@ -7,7 +7,6 @@ const ACCOUNT = 'yesterday bento measured the beans we planted and drew the root
 
 async function requestDraft(page) {
   const member = await createLibraryMember();
-  await page.clock.setFixedTime(new Date());
   await openApp(page, member);
   await pressButton(page, 'Open assistant');
   await sendMessage(page, DAY_FIELD, ACCOUNT);

@@ -78,3 +78,22 @@ test('a revoked lesson leaves the phone', async ({ page }) => {
 
   await expect(getText(page, 'Your shelf is waiting')).toBeVisible();
 });
+
+test('a module added to the plan is scheduled, and its item opens the lesson', async ({ page }) => {
+  const member = await createLibraryMember();
+  await openApp(page, member);
+  await openPlantsModule(page);
+
+  await pressButton(page, 'Add to plan');
+  await pressCard(page, 'Bento');
+  await pressButton(page, 'Add to the plan');
+  await expect.poll(async () => (await member.request('GET', '/plan-items')).items).not.toEqual([]);
+  const { items } = await member.request('GET', '/plan-items');
+  const [firstDate] = items.map(({ dueDate }) => dueDate).sort();
+  await page.clock.setFixedTime(new Date(`${firstDate}T15:00:00Z`));
+  await page.reload();
+  await openTab(page, 'Plan');
+  await pressCard(page, 'Open lesson: The parts of a plant');
+
+  await expect(page.getByText('Each part of a plant has a job.')).toBeVisible();
+});

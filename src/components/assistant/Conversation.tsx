@@ -30,6 +30,9 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
     (prompt) => !exchanges.some(({ requestText }) => requestText === prompt),
   );
 
+  const isLastUnanswered = mode === 'question' && exchanges[0]?.citations.length === 0;
+  const offersPrompts = isLastUnanswered && pendingText === undefined && unusedPrompts.length > 0;
+
   useEffect(() => {
     if (pendingText) listRef.current?.scrollToOffset({ offset: 0 });
   }, [pendingText]);
@@ -59,7 +62,7 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
           onRetry={() => chat.sendText(pendingText)}
         />
       )}
-      {mode === 'question' && pendingText === undefined && unusedPrompts.length > 0 && (
+      {offersPrompts && (
         <ChipRow>
           {unusedPrompts.map((prompt) => (
             <Chip key={prompt} label={prompt} onPress={() => choosePrompt(prompt)} />
