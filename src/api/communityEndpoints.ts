@@ -121,6 +121,19 @@ export function updateCachedPost(id: string, update: (post: Post) => void): AppT
   };
 }
 
+/** Takes posts out of every list at once, without waiting for the refetch. */
+export function removeListedPosts(isRemoved: (post: Post) => boolean): AppThunk {
+  return (dispatch, getState) => {
+    for (const filter of selectCachedArgsForQuery(getState(), 'postPages')) {
+      dispatch(
+        updateQueryData('postPages', filter, ({ pages }) => {
+          for (const page of pages) page.items = page.items.filter((post) => !isRemoved(post));
+        }),
+      );
+    }
+  };
+}
+
 export function replaceCachedPost(post: Post): AppThunk {
   return updateCachedPost(post.id, (cachedPost) => void Object.assign(cachedPost, post));
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { removeListedPosts } from '../../api/communityEndpoints';
 import { sizes, spacing } from '../../config/layout';
 import { useDeletePostMutation, type Post } from '../../generated/api';
 import { useElapsedTimeFormatter } from '../../hooks/community/useElapsedTimeFormatter';
 import { useLikeToggle } from '../../hooks/community/useLikeToggle';
-import { useIsOnline } from '../../hooks/useStore';
+import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { ExpandablePhoto } from '../photos/Photo';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -34,10 +35,16 @@ export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
   const isOnline = useIsOnline();
   const formatElapsedTime = useElapsedTimeFormatter();
   const toggleLike = useLikeToggle(post);
-  const [deletePost] = useDeletePostMutation();
+  const dispatch = useAppDispatch();
+  const [sendDeletion] = useDeletePostMutation();
   const { id, author, likeCount, commentCount, isLiked } = post;
   const isQuestion = post.groupId !== null;
   const openPost = isExpanded ? undefined : () => navigation.navigate('Post', { postId: id });
+
+  async function deletePost() {
+    await sendDeletion({ id }).unwrap();
+    dispatch(removeListedPosts((listedPost) => listedPost.id === id));
+  }
 
   const text = (
     <Text
@@ -62,7 +69,7 @@ export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
           targetType="post"
           targetId={id}
           author={author}
-          deleteTarget={() => deletePost({ id }).unwrap()}
+          deleteTarget={deletePost}
           onRemoved={isExpanded ? navigation.goBack : undefined}
         />
       </Row>

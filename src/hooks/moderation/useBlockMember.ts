@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { communityApi } from '../../api/communityEndpoints';
+import { communityApi, removeListedPosts } from '../../api/communityEndpoints';
 import { getMemberName } from '../../components/community/memberText';
 import { useDialog } from '../../components/ui/Dialog';
 import { useToast } from '../../components/ui/Toast';
@@ -27,6 +27,7 @@ export function useBlockMember(member: MemberSummary, onBlocked?: () => void): (
     });
     if (!isConfirmed) return;
     await dispatch(blockMember.initiate({ id })).unwrap();
+    dispatch(removeListedPosts(({ author }) => author.id === id));
     toast.showSuccess(t('community.block.done', { name }), () =>
       dispatch(unblockMember.initiate({ id })).unwrap(),
     );
