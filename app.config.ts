@@ -6,6 +6,11 @@ const APP_ID = 'br.com.candeia.app';
 const BRAND_NAVY = '#004A9A';
 const permissionTexts = englishLocale.ios;
 
+const googleMapsKeys: Record<string, string | undefined> = {
+  ios: process.env.GOOGLE_MAPS_IOS_API_KEY,
+  android: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+};
+
 const config: ExpoConfig = {
   name: 'Candeia',
   slug: 'candeia',
@@ -34,6 +39,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  extra: { googleMapsPlatforms: ['ios', 'android'].filter((platform) => googleMapsKeys[platform]) },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -60,6 +66,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_NAVY },
     ],
     'expo-sqlite',
+    ['react-native-maps', { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -46,6 +46,7 @@ export const brandColors = {
   accentLight: '#FEF3C7',
   accentDeep: '#F59E0B',
   onAccent: '#5B3205',
+  mapArea: 'rgba(30, 110, 210, 0.24)',
   photoBackdrop: '#000000',
 };
 

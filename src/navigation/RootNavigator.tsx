@@ -8,6 +8,7 @@ import { communityScreens } from './areas/community';
 import { libraryScreens } from './areas/library';
 import { planScreens } from './areas/plan';
 import { recordScreens } from './areas/records';
+import { villaScreens } from './areas/villas';
 import { MemberEffects, SessionEffects } from './effects';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './Stack';
@@ -19,6 +20,7 @@ const memberScreens = (
     {planScreens}
     {libraryScreens}
     {communityScreens}
+    {villaScreens}
   </>
 );
 

@@ -6,6 +6,7 @@ import type { CommunityParamList } from './areas/community';
 import type { LibraryParamList } from './areas/library';
 import type { PlanParamList } from './areas/plan';
 import type { RecordsParamList } from './areas/records';
+import type { VillasParamList } from './areas/villas';
 
 export type TabParamList = {
   Community: undefined;
@@ -21,7 +22,8 @@ export type RootStackParamList = {
   RecordsParamList &
   PlanParamList &
   LibraryParamList &
-  CommunityParamList;
+  CommunityParamList &
+  VillasParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

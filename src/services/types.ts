@@ -2,6 +2,8 @@ import type { AxiosAdapter } from 'axios';
 import type { Connectivity } from './connectivity';
 import type { FileStorage } from './fileStorage';
 import type { FileViewer } from './fileViewer';
+import type { LocationService } from './location';
+import type { AreaMapComponent } from './map';
 import type { PhotoPicker } from './photoPicker';
 import type { DatePickerComponent, OptionPickerComponent } from './pickers';
 import type { Printer } from './printer';
@@ -28,6 +30,9 @@ export interface Services extends RuntimeServices, RealtimeServices {
   photoPicker: PhotoPicker;
   printer: Printer;
   fileViewer: FileViewer;
+  location: LocationService;
+  /** Null when the build has no map. */
+  AreaMap: AreaMapComponent | null;
   DatePicker: DatePickerComponent;
   OptionPicker: OptionPickerComponent;
 }

@@ -8,6 +8,8 @@ import {
   createTokenStorage,
   type Table,
 } from '../storage';
+import { AreaMap } from './AreaMap';
+import { location } from './location';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { fileViewer } from './fileViewer';
@@ -44,6 +46,8 @@ export function createBrowserServices(apiUrl: string): Services {
     printer,
     fileViewer,
     ...createRealtimeServices(apiUrl),
+    location,
+    AreaMap,
     DatePicker,
     OptionPicker: OptionSheet,
   };

@@ -6,6 +6,7 @@ import type { Services } from '../../../src/services/types';
 import type { FakeApi } from './api';
 import { createMemoryDevice } from './device';
 import { createFileViewer } from './fileViewer';
+import { MemoryLocation } from './location';
 import { createPrinter } from './printer';
 import { createRealtimeServices } from './realtime';
 
@@ -31,6 +32,8 @@ export function createMemoryServices(api: FakeApi) {
     printer: createPrinter(),
     fileViewer: createFileViewer(),
     ...createRealtimeServices(),
+    location: new MemoryLocation(),
+    AreaMap: null,
     DatePicker,
     OptionPicker: OptionSheet,
   } satisfies Services;

@@ -3,11 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../../config/limits';
+import { findRegionChoice, regionChoiceSchema } from '../../domain/regions';
 import { buildLineSchema } from '../../domain/validation';
 import { useUpdateAccountMutation } from '../../generated/api';
 import { useAccount } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
-import { regionChoiceSchema, RegionField } from '../regions/RegionField';
+import { RegionField } from '../regions/RegionField';
 import { TextField } from '../ui/TextField';
 
 const profileSchema = z.object({
@@ -16,13 +17,13 @@ const profileSchema = z.object({
 });
 
 export function useProfileForm(onSaved: () => void) {
-  const { displayName, regionId, region } = useAccount();
+  const account = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
-      displayName,
-      region: regionId && region ? { id: regionId, label: region } : null,
+      displayName: account.displayName,
+      region: findRegionChoice(account),
     },
   });
   const [submit, isSubmitting] = useSubmit(form, async (values) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import type { RegionChoice } from '../../domain/regions';
 import { useSearchRegionsQuery } from '../../generated/api';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ButtonField } from '../ui/ButtonField';
@@ -15,18 +15,22 @@ import { SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import type { ControlProps } from '../ui/TextField';
 
-export const regionChoiceSchema = z.object({ id: z.string(), label: z.string() });
-
-export type RegionChoice = z.infer<typeof regionChoiceSchema>;
+type FoundRegion = Required<RegionChoice>;
 
 /** A municipality search, whose value is a `RegionChoice` or null. */
 export function RegionField<Values extends FieldValues, Output>(
-  props: ControlProps<Values, Output> & { hint?: string },
+  props: ControlProps<Values, Output> & { hint?: string; onSelect?: (region: FoundRegion) => void },
 ) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: props.control, name: props.name });
   const [isOpen, setIsOpen] = useState(false);
   const region: RegionChoice | null = field.value;
+
+  function selectRegion(nextRegion: FoundRegion) {
+ field.onChange(nextRegion);
+ props.onSelect?.(nextRegion);
+}
+
   return (
     <View>
       <ButtonField
@@ -39,13 +43,13 @@ export function RegionField<Values extends FieldValues, Output>(
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      <RegionSheet isOpen={isOpen} onSelect={field.onChange} onClose={() => setIsOpen(false)} />
+      <RegionSheet isOpen={isOpen} onSelect={selectRegion} onClose={() => setIsOpen(false)} />
     </View>
   );
 }
 
 interface RegionSheetProps extends Omit<SheetProps, 'title'> {
-  onSelect: (region: RegionChoice) => void;
+  onSelect: (region: FoundRegion) => void;
 }
 
 export function RegionSheet({ isOpen, onSelect, onClose }: RegionSheetProps) {
@@ -53,7 +57,7 @@ export function RegionSheet({ isOpen, onSelect, onClose }: RegionSheetProps) {
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
 
-  function selectRegion(region: RegionChoice) {
+  function selectRegion(region: FoundRegion) {
     onClose();
     onSelect(region);
   }
@@ -86,10 +90,10 @@ function RegionResults({
   }
   return (
     <RowGroup>
-      {data.items.map(({ id, name, state }) => {
+      {data.items.map(({ id, name, state, geo }) => {
         const label = `${name}, ${state}`;
         return (
-          <ListRow key={id} title={label} icon="location" onPress={() => onSelect({ id, label })} />
+          <ListRow key={id} title={label} icon="location" onPress={() => onSelect({ id, label, geo })} />
         );
       })}
     </RowGroup>

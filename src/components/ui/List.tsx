@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/layout';
@@ -10,6 +10,7 @@ export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
   'getItemType' | 'onEndReached' | 'extraData'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;

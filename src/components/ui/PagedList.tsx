@@ -18,7 +18,7 @@ export interface PagedQuery<Item> {
 
 interface PagedListProps<Item> extends Omit<
   ListProps<Item>,
-  'items' | 'onRefresh' | 'onEndReached' | 'footer'
+  'items' | 'onRefresh' | 'onEndReached'
 > {
   query: PagedQuery<Item>;
   /** One item's skeleton. */
@@ -26,7 +26,7 @@ interface PagedListProps<Item> extends Omit<
 }
 
 /** A server list in every state: loading, failed, empty, loaded, and loading more. */
-export function PagedList<Item>({ query, skeleton, empty, ...listProps }: PagedListProps<Item>) {
+export function PagedList<Item>({ query, skeleton, empty, footer, ...listProps }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const items = useMemo(
@@ -42,7 +42,8 @@ export function PagedList<Item>({ query, skeleton, empty, ...listProps }: PagedL
 
   function renderFooter() {
     if (query.isFetchingNextPage) return <SkeletonList count={2}>{skeleton}</SkeletonList>;
-    if (!hasNextPage || !error) return null;
+    if (!hasNextPage) return currentData && footer;
+    if (!error) return null;
     return <Button variant="plain" label={t('common.loadMore')} onPress={fetchNextPage} />;
   }
 

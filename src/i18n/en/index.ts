@@ -12,6 +12,7 @@ import { pdfExport, pdfExportErrors } from './pdfExport';
 import { plan, planErrors } from './plan';
 import { records } from './records';
 import { sync } from './sync';
+import { villas, villasErrors } from './villas';
 
 export const en = {
   achievements,
@@ -33,6 +34,7 @@ export const en = {
   subjects,
   sync,
   tabs,
+  villas,
   errors: {
     ...commonErrors,
     ...assistantErrors,
@@ -41,5 +43,6 @@ export const en = {
     ...messagesErrors,
     ...pdfExportErrors,
     ...planErrors,
+...villasErrors,
   },
 };

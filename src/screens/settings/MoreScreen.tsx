@@ -7,6 +7,7 @@ import { ProfileCard } from '../../components/settings/ProfileCard';
 import { TabHeader } from '../../components/TabHeader';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { ScrollScreen } from '../../components/ui/Screen';
+import { VillasRow } from '../../components/villas/VillasRow';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 
 export function MoreScreen() {
@@ -18,6 +19,7 @@ export function MoreScreen() {
       <ChildrenOverview />
       <RowGroup>
         <AssistantRow />
+<VillasRow />
         <AchievementsRow />
       </RowGroup>
       <RowGroup>

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 import type { Services } from '../types';
+import { findAreaMap } from './AreaMap';
+import { location } from './location';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { createFileStorage } from './fileStorage';
@@ -25,6 +27,8 @@ export function createNativeServices(apiUrl: string): Services {
     printer,
     fileViewer,
     ...createRealtimeServices(apiUrl),
+    location,
+    AreaMap: findAreaMap(),
     DatePicker,
     OptionPicker,
   };
