@@ -19,6 +19,7 @@ from candeia.moderation.rate_limits import REPORT_LIMIT, check_member_rate_limit
 from candeia.moderation.schemas import NewReport
 from candeia.notifications.models import NotificationType
 from candeia.notifications.service import create_notification
+from candeia.staff.alerts import StaffAlert, alert_staff
 
 HIDING_REPORT_COUNT = 3
 
@@ -114,6 +115,7 @@ def _hide_post_if_reported_enough(post_id: UUID) -> None:
         post = db.session.get_one(PostRow, post_id)
         post.hidden_at = get_current_time()
         _notify_author(post.author_id, "post_hidden", build_post_path(post_id))
+        alert_staff(StaffAlert.POST_HIDDEN)
 
 
 def _resolve_reports(target_type: ReportTargetType, target_id: UUID) -> UUID | None:
