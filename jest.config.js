@@ -16,12 +16,23 @@ const ES_MODULE_PACKAGES = [
 
 process.env.TZ = 'America/Sao_Paulo';
 
-module.exports = {
-  preset: 'jest-expo',
+const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/src/phoneEntry.test.tsx'],
+    },
+  ],
 };

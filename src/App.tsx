@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { PreferencesProvider } from './components/PreferencesProvider';
 import { DialogProvider } from './components/ui/Dialog';
 import { ErrorState } from './components/ui/EmptyState';
@@ -68,7 +69,9 @@ function AccountRoot({ runtime }: { runtime: Runtime }) {
           <TodayContext value={today}>
             <ToastProvider>
               <DialogProvider>
-                <RootNavigator />
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
               </DialogProvider>
             </ToastProvider>
           </TodayContext>

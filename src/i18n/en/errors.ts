@@ -41,5 +41,6 @@ export const commonErrors = {
     'Too many changes are waiting on this phone. Connect to the internet, then save again.',
   storage_write_failed: 'Your phone could not store this. Free some space and try again.',
   storage_read_failed: 'Your phone could not open Candeia’s data. Nothing was deleted.',
+  screen_failed: 'This screen ran into a problem. Everything you saved is safe.',
   undo_expired: 'It is too late to undo this.',
 };

@@ -43,5 +43,6 @@ export const commonErrors: typeof english.commonErrors = {
     'Há alterações demais aguardando neste celular. Conecte-se à internet e salve de novo.',
   storage_write_failed: 'O celular não conseguiu guardar isto. Libere espaço e tente de novo.',
   storage_read_failed: 'O celular não conseguiu abrir os dados do Candeia. Nada foi apagado.',
+  screen_failed: 'Esta tela teve um problema. Tudo o que você salvou está guardado.',
   undo_expired: 'Não dá mais tempo de desfazer.',
 };
