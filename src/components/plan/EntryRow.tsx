@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { radii, sizes, spacing } from '../../config/layout';
 import type { PlanEntry } from '../../domain/plan/entries';
 import { useEntryLabels } from '../../hooks/plan/useEntryLabels';
@@ -18,7 +19,7 @@ import { LibraryLink } from './LibraryLink';
 
 const TITLE_COLORS = { done: 'secondaryText', overdue: 'danger', pending: 'text' } as const;
 
-export const EntryRow = memo(function EntryRow({ entry }: { entry: PlanEntry }) {
+function EntryRowContent({ entry }: { entry: PlanEntry }) {
   const styles = useStyles();
   const openEntry = useOpenEntry();
   const { status, stepLabel, overdueLabel, accessibleLabel } = useEntryLabels(entry);
@@ -70,7 +71,12 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: PlanEntry }) 
       <LibraryLink lesson={lesson} inset={spacing.cardPadding + sizes.tile + spacing.gap} />
     </Card>
   );
-});
+}
+
+// Entries are rebuilt after every change, but an unchanged one holds the same entities.
+export const EntryRow = memo(EntryRowContent, (previous, next) =>
+  shallowEqual(previous.entry, next.entry),
+);
 
 const useStyles = createStyles((colors) => ({
   card: { gap: 0, padding: 0 },

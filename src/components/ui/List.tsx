@@ -1,6 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/layout';
 import { useAction } from '../../hooks/useAction';
@@ -34,6 +39,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       {...rest}
       data={items}
+      CellRendererComponent={Cell}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
@@ -53,12 +59,22 @@ export function List<Item>(props: ListProps<Item>) {
       // On by default, which would keep an item that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll a list that holds no control.
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: spacing.gutter,
         paddingBottom: bottomPadding ?? insets.bottom + spacing.smallGap,
       }}
     />
+  );
+}
+
+/** FlashList throws on a late layout event from a row that the list no longer has. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  return (
+    <View {...props} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
   );
 }
 
