@@ -66,7 +66,10 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_NAVY },
     ],
     'expo-sqlite',
-    ['react-native-maps', { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android }],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android },
+    ],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -8,4 +8,7 @@ import { createBrowserServices } from './fakes/browser';
 const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`;
 const services = createBrowserServices(apiUrl);
 
+// A multi-line input grows with its text on a phone.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 registerRootComponent(() => createElement(App, { services }));

@@ -1,9 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from './support/api';
-import { chooseDate, chooseOption, expect, getField, getText, pressButton, test } from './support/app';
+import {
+  chooseDate,
+  chooseOption,
+  expect,
+  getField,
+  getText,
+  pressButton,
+  test,
+} from './support/app';
 import { approveApplication, createVilla, getVillaCard, openVillas } from './support/villas';
 
-const [MANAUS, BELEM, CUIABA, PALMAS, MACAPA, BOA_VISTA, TERESINA] = ['1302603', '1501402', '5103403', '1721000', '1600303', '1400100', '2211001'];
+const [MANAUS, BELEM, CUIABA, PALMAS, MACAPA, BOA_VISTA, TERESINA] = [
+  '1302603',
+  '1501402',
+  '5103403',
+  '1721000',
+  '1600303',
+  '1400100',
+  '2211001',
+];
 
 test("with location denied, the list centres on the member's region", async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('locationDenied', 'true'));
@@ -12,7 +28,11 @@ test("with location denied, the list centres on the member's region", async ({ p
 
   await expect(getText(page, 'Centre of Londrina, PR')).toBeVisible();
   await expect(page.getByText('Location is off for Candeia')).toBeVisible();
-  await expect(page.getByTestId('villa-card')).toHaveText([/Ipê Amarelo.*3 km/, /Araucária.*21 km/, /Sabiá.*34 km/]);
+  await expect(page.getByTestId('villa-card')).toHaveText([
+    /Ipê Amarelo.*3 km/,
+    /Araucária.*21 km/,
+    /Sabiá.*34 km/,
+  ]);
 });
 
 test('with location allowed, the search uses the rounded position', async ({ page, context }) => {
@@ -63,7 +83,9 @@ test('a second request to join is blocked and shows Request pending', async ({ p
   await pressButton(page, 'Send request');
 
   await expect(page.getByRole('button', { name: 'Request pending' })).toBeDisabled();
-  await expect(member.request('POST', `/villas/${villa.id}/join-requests`, {})).rejects.toThrow('request_pending');
+  await expect(member.request('POST', `/villas/${villa.id}/join-requests`, {})).rejects.toThrow(
+    'request_pending',
+  );
 });
 
 test('a request can be withdrawn', async ({ page }) => {
@@ -79,7 +101,10 @@ test('a request can be withdrawn', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Request to join' })).toBeEnabled();
 });
 
-test('from an application to a member reading the meeting details', async ({ page, openSecondDevice }) => {
+test('from an application to a member reading the meeting details', async ({
+  page,
+  openSecondDevice,
+}) => {
   const coordinator = await createMember({ displayName: 'Helena Lima', regionId: CUIABA });
   await openVillas(page, coordinator);
   await page.getByRole('button', { name: 'Apply to coordinate' }).click();
@@ -128,11 +153,17 @@ test('a coordinator moves the area by tapping the map', async ({ page }) => {
   await pressButton(page, 'Villa settings');
   await pressButton(page, 'Edit villa');
 
-  await page.getByTestId('map').filter({ visible: true }).click({ position: { x: 300, y: 118 } });
+  await page
+    .getByTestId('map')
+    .filter({ visible: true })
+    .click({ position: { x: 300, y: 118 } });
   await pressButton(page, 'Save');
 
   await expect(getText(page, 'Villa saved')).toBeVisible();
-  expect((await coordinator.request('GET', `/villas/${villa.id}`)).geo.lng).toBeCloseTo(villa.geo.lng + 0.11, 1);
+  expect((await coordinator.request('GET', `/villas/${villa.id}`)).geo.lng).toBeCloseTo(
+    villa.geo.lng + 0.11,
+    1,
+  );
 });
 
 test('a closed villa leaves the list', async ({ page }) => {
@@ -144,7 +175,10 @@ test('a closed villa leaves the list', async ({ page }) => {
 
   await pressButton(page, 'Villa settings');
   await pressButton(page, 'Close villa');
-  await page.getByRole('dialog', { name: 'Close Villa Equador?' }).getByRole('button', { name: 'Close villa' }).click();
+  await page
+    .getByRole('dialog', { name: 'Close Villa Equador?' })
+    .getByRole('button', { name: 'Close villa' })
+    .click();
 
   await expect(getText(page, 'No villa within 50 km yet')).toBeVisible();
 });

@@ -78,6 +78,7 @@ test('signing out with an unsent change warns first', async () => {
   await typeText('Name', 'Benedito');
   await pressControl('Save child');
 
+  await pressControl(/Settings/);
   await pressControl('Sign out');
 
   expect(await screen.findByText('1 change has not synced')).toBeOnTheScreen();

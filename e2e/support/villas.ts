@@ -20,6 +20,10 @@ export async function approveApplication(member) {
 /** Tests run in parallel, so each uses a `regionId` far from the others'. */
 export async function createVilla(coordinator, regionId, proposedName) {
   const texts = { description: 'We meet in the park.', experience: 'Four years.' };
-  await coordinator.request('POST', '/coordinator-applications', { regionId, proposedName, ...texts });
+  await coordinator.request('POST', '/coordinator-applications', {
+    regionId,
+    proposedName,
+    ...texts,
+  });
   return approveApplication(coordinator);
 }

@@ -38,3 +38,34 @@ export const CURSOR_PAGING = {
   initialPageParam: null as string | null,
   getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
 };
+
+export type Cursor = string | null;
+
+/** An infinite query of `url`, whose argument holds its other query parameters. */
+export function definePagedList<Tag extends string>(url: string, tag: Tag) {
+  return {
+    infiniteQueryOptions: CURSOR_PAGING,
+    query: ({ queryArg, pageParam }: { queryArg: object | void; pageParam: Cursor }) => ({
+      url,
+      params: { ...queryArg, cursor: pageParam },
+    }),
+    providesTags: [tag],
+  };
+}
+
+/** The items of every page of `url`, as the result of a `queryFn`. */
+export async function loadAllPages<Item>(
+  url: string,
+  send: (query: QueryArguments) => ReturnType<typeof sendQuery>,
+) {
+  const items: Item[] = [];
+  let cursor: Cursor = null;
+  do {
+    const { data, error } = await send({ url, params: { cursor } });
+    if (error) return { error };
+    const page = data as { items: Item[]; nextCursor: Cursor };
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return { data: items };
+}

@@ -11,12 +11,10 @@ import {
   type PostPage,
 } from '../generated/api';
 import type { RootState } from '../store/rootReducer';
-import { CURSOR_PAGING } from './baseApi';
+import { CURSOR_PAGING, type Cursor } from './baseApi';
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
 export type PostFilter = Pick<ListPostsApiArg, 'groupId' | 'authorId' | 'query'>;
-
-type Cursor = string | null;
 
 const THREAD_PAGE_SIZE = 50;
 const BLOCK_TAGS = ['community', 'messaging', 'messages', 'moderation', 'notifications'] as const;

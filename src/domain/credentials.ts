@@ -8,9 +8,9 @@ const emailSchema = z
   .min(1, 'required')
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'invalid_email');
 
-export const passwordSchema = z.string().min(1, 'required').max(MAX_PASSWORD_LENGTH, 'too_long');
+const passwordSchema = z.string().min(1, 'required').max(MAX_PASSWORD_LENGTH, 'too_long');
 
-export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'password_too_short');
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'password_too_short');
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -21,3 +21,15 @@ export const signUpSchema = z.object({
 });
 
 export const passwordResetSchema = z.object({ email: emailSchema });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const deletionConfirmationSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .regex(/^DELETE$/, 'confirmation_mismatch'),
+});

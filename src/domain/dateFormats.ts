@@ -1,9 +1,19 @@
-import { format, parseISO } from 'date-fns';
+import { format, parseISO, type Locale } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import type { Language } from '../generated/api';
 
-const LOCALES = { en: enGB, 'pt-BR': ptBR };
+const LOCALES: Record<Language, Locale> = {
+  en: enGB,
+  'pt-BR': {
+    ...ptBR,
+    localize: {
+      ...ptBR.localize,
+      // date-fns omits the accent of "sáb".
+      day: (day, options) => ptBR.localize.day(day, options).replace(/^sab$/, 'sáb'),
+    },
+  },
+};
 
 const PATTERNS = {
   day: { en: 'd', 'pt-BR': 'd' },

@@ -23,3 +23,7 @@ test('shifting crosses a day that had no midnight in São Paulo', () => {
 test('a date is worded in Portuguese', () => {
   expect(formatDate('2027-03-10', 'fullDate', 'pt-BR')).toBe('Quarta-feira, 10 de março de 2027');
 });
+
+test('Saturday keeps its accent when abbreviated', () => {
+  expect(formatDate('2027-03-13', 'shortWeekday', 'pt-BR')).toBe('Sáb');
+});

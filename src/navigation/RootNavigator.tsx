@@ -3,11 +3,14 @@ import { useRuntime } from '../hooks/useRuntime';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
 import { selectAccountPhase } from '../store/accountPhase';
+import { selectAccount } from '../store/accountSlice';
 import { gateScreens } from './areas/auth';
 import { communityScreens } from './areas/community';
 import { libraryScreens } from './areas/library';
 import { planScreens } from './areas/plan';
 import { recordScreens } from './areas/records';
+import { settingsScreens } from './areas/settings';
+import { staffScreens } from './areas/staff';
 import { villaScreens } from './areas/villas';
 import { MemberEffects, SessionEffects } from './effects';
 import { HomeTabs } from './HomeTabs';
@@ -21,6 +24,7 @@ const memberScreens = (
     {libraryScreens}
     {communityScreens}
     {villaScreens}
+    {settingsScreens}
   </>
 );
 
@@ -28,6 +32,7 @@ export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const { session } = useRuntime();
   const phase = useAppSelector((state) => (session ? selectAccountPhase(state) : 'signedOut'));
+  const isStaff = useAppSelector((state) => selectAccount(state)?.role === 'staff');
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -38,6 +43,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {phase === 'home' ? memberScreens : gateScreens[phase]}
+        {phase === 'home' && isStaff && staffScreens}
       </Stack.Navigator>
       {session && <SessionEffects />}
       {phase === 'home' && <MemberEffects />}

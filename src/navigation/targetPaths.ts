@@ -8,6 +8,10 @@ export type TargetRoute = {
 const TARGETS: Record<string, (id: string) => TargetRoute> = {
   '/posts/:id': (postId) => ({ name: 'Post', params: { postId } }),
   '/conversations/:id': (conversationId) => ({ name: 'Conversation', params: { conversationId } }),
+  '/villas/:id': (villaId) => ({ name: 'VillaDetail', params: { villaId } }),
+  '/villas/:id/panel': (villaId) => ({ name: 'CoordinatorPanel', params: { villaId } }),
+  '/coordinator-application': () => ({ name: 'CoordinatorApplication' }),
+  '/tickets/:id': (ticketId) => ({ name: 'Ticket', params: { ticketId } }),
   '/achievements': () => ({ name: 'Achievements' }),
   '/notifications': () => ({ name: 'Notifications' }),
 };

@@ -6,6 +6,8 @@ import type { CommunityParamList } from './areas/community';
 import type { LibraryParamList } from './areas/library';
 import type { PlanParamList } from './areas/plan';
 import type { RecordsParamList } from './areas/records';
+import type { SettingsParamList } from './areas/settings';
+import type { StaffParamList } from './areas/staff';
 import type { VillasParamList } from './areas/villas';
 
 export type TabParamList = {
@@ -23,7 +25,9 @@ export type RootStackParamList = {
   PlanParamList &
   LibraryParamList &
   CommunityParamList &
-  VillasParamList;
+  VillasParamList &
+  SettingsParamList &
+  StaffParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -41,20 +41,40 @@ export function AreaMap(props: AreaMapProps) {
       style={[StyleSheet.absoluteFill, { backgroundColor: scenery.land }]}
     >
       <Svg viewBox="0 0 360 240" preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
-        <Path d="M-9 184c60-30 90 16 170-6s120-22 210-70" stroke={scenery.river} strokeWidth={11} fill="none" />
-        <Path d="M0 70l360 50M0 140L200 0M86 0l62 240M262 0l-30 240" stroke={scenery.road} strokeWidth={4} />
+        <Path
+          d="M-9 184c60-30 90 16 170-6s120-22 210-70"
+          stroke={scenery.river}
+          strokeWidth={11}
+          fill="none"
+        />
+        <Path
+          d="M0 70l360 50M0 140L200 0M86 0l62 240M262 0l-30 240"
+          stroke={scenery.road}
+          strokeWidth={4}
+        />
       </Svg>
       <div data-testid="map" onClick={reportPosition} style={{ position: 'absolute', inset: 0 }}>
         <Svg width={width} height={height}>
           {areas.map(({ id, geo, areaRadiusKm }) => (
-            <Circle key={id} {...projectPoint(geo)} r={areaRadiusKm * pixelsPerKm} fill={brandColors.mapArea} />
+            <Circle
+              key={id}
+              {...projectPoint(geo)}
+              r={areaRadiusKm * pixelsPerKm}
+              fill={brandColors.mapArea}
+            />
           ))}
         </Svg>
       </div>
       {areas.map(({ id, name, geo }) => {
         const { cx, cy } = projectPoint(geo);
         return (
-          <Pressable key={id} role="button" aria-label={name} onPress={() => onSelect?.(id)} style={[styles.pin, { left: cx, top: cy }]}>
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={name}
+            onPress={() => onSelect?.(id)}
+            style={[styles.pin, { left: cx, top: cy }]}
+          >
             <AreaPin isSelected={id === selectedId} />
           </Pressable>
         );

@@ -9,10 +9,10 @@ import {
   type Table,
 } from '../storage';
 import { AreaMap } from './AreaMap';
-import { location } from './location';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { fileViewer } from './fileViewer';
+import { location } from './location';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { createRealtimeServices } from './realtime';

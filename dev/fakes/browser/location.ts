@@ -1,7 +1,9 @@
 import type { LocationPermission, LocationService } from '../../../src/services/location';
 
 function readPosition(): Promise<GeolocationPosition> {
-  return new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject));
+  return new Promise((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject),
+  );
 }
 
 /** The browser's geolocation. Store `locationDenied` in localStorage to deny it without a prompt. */

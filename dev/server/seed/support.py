@@ -2,7 +2,12 @@ from datetime import timedelta
 from uuid import uuid4
 
 from candeia.clock import get_current_time
+from candeia.community.posts import create_post
+from candeia.community.schemas import NewPost
 from candeia.database import db
+from candeia.moderation.models import ReportTargetType
+from candeia.moderation.reports import create_report
+from candeia.moderation.schemas import NewReport
 from candeia.privacy.models import DeletionRequestRow
 from candeia.support.models import TicketTopic
 from candeia.support.schemas import NewTicket, StaffTicketReply
@@ -51,8 +56,21 @@ def seed_support(context: SeedContext) -> None:
         "Olá, Ana! Ela fica no fim da lição sobre sementes, em um PDF para imprimir.",
     )
     add_staff_reply(tickets[0], StaffTicketReply(id=uuid4(), text=reply))
+    _add_reported_post(context)
     db.session.add(
         DeletionRequestRow(
             user=context.users["paulo"], requested_at=get_current_time() - timedelta(days=9)
         )
     )
+
+
+def _add_reported_post(context: SeedContext) -> None:
+    text = context.choose_text(
+        "Selling copies of all the workbooks, message me for prices.",
+        "Vendo cópias de todas as apostilas, me chamem para saber os preços.",
+    )
+    post = NewPost(id=uuid4(), text=text)
+    create_post(context.users["paulo"], post)
+    for key, reason in (("marina", "spam"), ("teresa", "spam"), ("davi", "inappropriate")):
+        report = NewReport(target_type=ReportTargetType.POST, target_id=post.id, reason=reason)
+        create_report(context.users[key].id, report)

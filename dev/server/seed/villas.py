@@ -33,6 +33,7 @@ def seed_villas(context: SeedContext) -> None:
             region_id=region_id,
             lat=lat,
             lng=lng,
+            area_radius_km=10 if index else 5,
             description=context.choose_text(
                 "Families with children from 4 to 14. We meet on Saturday mornings for poetry, "
                 "nature study and a shared picnic. Babies and grandparents are welcome.",

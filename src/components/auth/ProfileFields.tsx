@@ -7,7 +7,6 @@ import { findRegionChoice, regionChoiceSchema } from '../../domain/regions';
 import { buildLineSchema } from '../../domain/validation';
 import { useUpdateAccountMutation } from '../../generated/api';
 import { useAccount } from '../../hooks/useStore';
-import { useSubmit } from '../../hooks/useSubmit';
 import { RegionField } from '../regions/RegionField';
 import { TextField } from '../ui/TextField';
 
@@ -16,7 +15,7 @@ const profileSchema = z.object({
   region: regionChoiceSchema.nullable(),
 });
 
-export function useProfileForm(onSaved: () => void) {
+export function useProfileForm() {
   const account = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({
@@ -26,12 +25,13 @@ export function useProfileForm(onSaved: () => void) {
       region: findRegionChoice(account),
     },
   });
-  const [submit, isSubmitting] = useSubmit(form, async (values) => {
+
+  async function saveProfile(values: z.output<typeof profileSchema>): Promise<void> {
     const accountUpdate = { displayName: values.displayName, regionId: values.region?.id ?? null };
     await updateAccount({ accountUpdate }).unwrap();
-    onSaved();
-  });
-  return { form, submit, isSubmitting };
+  }
+
+  return { form, saveProfile };
 }
 
 export function ProfileFields({ form }: Pick<ReturnType<typeof useProfileForm>, 'form'>) {

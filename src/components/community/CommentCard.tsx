@@ -6,8 +6,8 @@ import {
   useUnmarkAnswerHelpfulMutation,
   type PostComment,
 } from '../../generated/api';
-import { useElapsedTimeFormatter } from '../../hooks/community/useElapsedTimeFormatter';
 import { useAction } from '../../hooks/useAction';
+import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
 import { useIsOnline } from '../../hooks/useStore';
 import { createStyles } from '../../hooks/useTheme';
 import { Card } from '../ui/Card';

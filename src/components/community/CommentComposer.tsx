@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { MAX_COMMENT_LENGTH } from '../../domain/community/posts';
 import { cleanText } from '../../domain/text';
 import { useCreateCommentMutation, type Post } from '../../generated/api';
-import { useIdempotencyId } from '../../hooks/community/useIdempotencyId';
-import { useTextDraft } from '../../hooks/community/useTextDraft';
 import { useAction } from '../../hooks/useAction';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useIsOnline } from '../../hooks/useStore';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { Composer } from '../ui/Composer';
 import { useToast } from '../ui/Toast';
 

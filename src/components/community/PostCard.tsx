@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { removeListedPosts } from '../../api/communityEndpoints';
 import { sizes, spacing } from '../../config/layout';
 import { useDeletePostMutation, type Post } from '../../generated/api';
-import { useElapsedTimeFormatter } from '../../hooks/community/useElapsedTimeFormatter';
 import { useLikeToggle } from '../../hooks/community/useLikeToggle';
+import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
 import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { ExpandablePhoto } from '../photos/Photo';
 import { Banner } from '../ui/Banner';
@@ -29,7 +30,7 @@ interface PostCardProps {
   isExpanded?: boolean;
 }
 
-export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
+export const PostCard = memo(function PostCard({ post, groupName, isExpanded }: PostCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -113,7 +114,7 @@ export function PostCard({ post, groupName, isExpanded }: PostCardProps) {
       </Row>
     </Card>
   );
-}
+});
 
 function Count({ icon, count, isActive }: { icon: IconName; count: number; isActive?: boolean }) {
   const color = isActive ? 'primary' : 'secondaryText';

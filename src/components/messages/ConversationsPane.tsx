@@ -8,7 +8,7 @@ import {
 import { spacing } from '../../config/layout';
 import { cleanLine } from '../../domain/text';
 import type { Conversation } from '../../generated/api';
-import { useElapsedTimeFormatter } from '../../hooks/community/useElapsedTimeFormatter';
+import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOutbox } from '../../store/messagesSlice';
 import { ConversationIllustration } from '../community/illustrations';

@@ -3,9 +3,9 @@ import { v7 as createId } from 'uuid';
 import { deliverMessage } from '../../api/liveMessages';
 import { MAX_MESSAGE_LENGTH } from '../../domain/messages/outbox';
 import { cleanText } from '../../domain/text';
-import { useTextDraft } from '../../hooks/community/useTextDraft';
 import { useServices } from '../../hooks/useRuntime';
 import { useAccount, useAppDispatch } from '../../hooks/useStore';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { addOutboxMessage } from '../../store/messagesSlice';
 import { Composer } from '../ui/Composer';
 

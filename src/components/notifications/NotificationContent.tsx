@@ -12,7 +12,10 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { describeNotification } from './notificationText';
 
-const APPEARANCES: Record<NotificationType, { icon: IconName; tone: ToneName }> = {
+export const NOTIFICATION_APPEARANCES: Record<
+  NotificationType,
+  { icon: IconName; tone: ToneName }
+> = {
   like: { icon: 'heart', tone: 'art' },
   comment: { icon: 'chatbubble', tone: 'primary' },
   reply: { icon: 'chatbubbles', tone: 'math' },
@@ -56,7 +59,7 @@ export function NotificationContent({ notification, leading, time }: Notificatio
 
 function NotificationIcon({ notification: { type, actor } }: { notification: MemberNotification }) {
   const { colors } = useTheme();
-  const { icon, tone } = APPEARANCES[type];
+  const { icon, tone } = NOTIFICATION_APPEARANCES[type];
   if (!actor) return <IconTile icon={icon} tone={tone} />;
   const backgroundColor = colors.tones[tone].foreground;
   return (

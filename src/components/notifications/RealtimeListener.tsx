@@ -25,6 +25,8 @@ export function RealtimeListener() {
 
   const receiveNotification = useEffectEvent((notification: MemberNotification) => {
     dispatch(invalidateTags(['notificationPages']));
+    if (notification.type === 'villa') dispatch(invalidateTags(['villas', 'accounts']));
+    if (notification.type === 'support') dispatch(invalidateTags(['support']));
     const target = resolveTargetPath(notification.targetPath);
     if (target.name === 'Post' && target.params) void dispatch(refreshPost(target.params.postId));
     if (notification.type === 'achievement' || !isTargetOpen(notification)) setShown(notification);

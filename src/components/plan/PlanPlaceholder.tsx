@@ -1,42 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { spacing } from '../../config/layout';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasSnapshot } from '../../store/entitySelectors';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { EmptyState, ErrorState } from '../ui/EmptyState';
-import { Skeleton, SkeletonList } from '../ui/Skeleton';
-import { Column, Row } from '../ui/Stack';
+import { EmptyState } from '../ui/EmptyState';
 import { PlanIllustration } from './PlanIllustration';
-
-/** Before the first pull ends: skeletons, or why it failed. */
-export function PlanLoadingState() {
-  const { sync } = useRuntime();
-  const { isOnline, syncErrorCode } = useAppSelector((state) => state.connection);
-  const code = isOnline ? syncErrorCode : 'network';
-  if (code) return <ErrorState error={{ code }} onRetry={sync.synchronize} />;
-  return (
-    <SkeletonList count={6}>
-      <Card>
-        <Row gap={spacing.gap}>
-          <Skeleton width={44} height={44} />
-          <Column fills gap={spacing.smallGap}>
-            <Skeleton width="70%" height={16} />
-            <Skeleton width="45%" height={12} />
-          </Column>
-        </Row>
-      </Card>
-    </SkeletonList>
-  );
-}
 
 /** What the plan shows while there is no unit. */
 export function PlanPlaceholder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useAppSelector(selectHasSnapshot)) return <PlanLoadingState />;
+  if (!useAppSelector(selectHasSnapshot)) return <FirstPullState />;
   return (
     <EmptyState
       illustration={<PlanIllustration />}

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../config/layout';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasSnapshot } from '../../store/entitySelectors';
 import { StartDraftButton } from '../assistant/StartDraftButton';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { EmptyState, ErrorState } from '../ui/EmptyState';
-import { Skeleton, SkeletonList } from '../ui/Skeleton';
+import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { RecordsIllustration } from './RecordsIllustration';
 
@@ -16,22 +16,7 @@ import { RecordsIllustration } from './RecordsIllustration';
 export function RecordListPlaceholder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sync } = useRuntime();
-  const hasSnapshot = useAppSelector(selectHasSnapshot);
-  const errorCode = useAppSelector(({ connection }) =>
-    connection.isOnline ? connection.syncErrorCode : 'network',
-  );
-
-  if (!hasSnapshot && errorCode) {
-    return <ErrorState error={{ code: errorCode }} onRetry={sync.synchronize} />;
-  }
-  if (!hasSnapshot) {
-    return (
-      <SkeletonList count={5}>
-        <RecordSkeleton />
-      </SkeletonList>
-    );
-  }
+  if (!useAppSelector(selectHasSnapshot)) return <FirstPullState skeleton={<RecordSkeleton />} />;
   return (
     <EmptyState
       illustration={<RecordsIllustration />}

@@ -27,9 +27,9 @@ export function RegionField<Values extends FieldValues, Output>(
   const region: RegionChoice | null = field.value;
 
   function selectRegion(nextRegion: FoundRegion) {
- field.onChange(nextRegion);
- props.onSelect?.(nextRegion);
-}
+    field.onChange(nextRegion);
+    props.onSelect?.(nextRegion);
+  }
 
   return (
     <View>
@@ -93,7 +93,12 @@ function RegionResults({
       {data.items.map(({ id, name, state, geo }) => {
         const label = `${name}, ${state}`;
         return (
-          <ListRow key={id} title={label} icon="location" onPress={() => onSelect({ id, label, geo })} />
+          <ListRow
+            key={id}
+            title={label}
+            icon="location"
+            onPress={() => onSelect({ id, label, geo })}
+          />
         );
       })}
     </RowGroup>

@@ -12,6 +12,7 @@ import type { ControlProps } from './TextField';
 interface DateFieldProps {
   label: string;
   hint?: string;
+  placeholder?: string;
   minimumDate?: string;
   maximumDate?: string;
   /** Where the picker opens while the field is empty. Defaults to today. */
@@ -37,7 +38,7 @@ export function DateField<Values extends FieldValues, Output>(
         hint={hint}
         errorCode={fieldState.error?.message}
         valueLabel={date && formatRelativeDate(date)}
-        placeholder={t('common.choose')}
+        placeholder={props.placeholder ?? t('common.choose')}
         icon="calendar-outline"
         onPress={() => setIsOpen(true)}
       />

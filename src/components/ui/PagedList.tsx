@@ -16,7 +16,7 @@ export interface PagedQuery<Item> {
   refetch: () => Promise<unknown>;
 }
 
-interface PagedListProps<Item> extends Omit<
+export interface PagedListProps<Item> extends Omit<
   ListProps<Item>,
   'items' | 'onRefresh' | 'onEndReached'
 > {
@@ -26,7 +26,13 @@ interface PagedListProps<Item> extends Omit<
 }
 
 /** A server list in every state: loading, failed, empty, loaded, and loading more. */
-export function PagedList<Item>({ query, skeleton, empty, footer, ...listProps }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  query,
+  skeleton,
+  empty,
+  footer,
+  ...listProps
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const items = useMemo(

@@ -22,7 +22,9 @@ interface ServerFormScreenProps<Input extends FieldValues, Output> {
 }
 
 /** An editor that saves to the server: it guards typed text, and closes with a toast on success. */
-export function ServerFormScreen<Input extends FieldValues, Output>(props: ServerFormScreenProps<Input, Output>) {
+export function ServerFormScreen<Input extends FieldValues, Output>(
+  props: ServerFormScreenProps<Input, Output>,
+) {
   const { title, form, submitLabel, successMessage, isDestructive, onSubmit, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,7 +41,15 @@ export function ServerFormScreen<Input extends FieldValues, Output>(props: Serve
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={title} />}
-      footer={<Button variant={isDestructive ? 'danger' : 'primary'} label={submitLabel} onPress={submit} isLoading={isSubmitting} isDisabled={!isOnline} />}
+      footer={
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={submitLabel}
+          onPress={submit}
+          isLoading={isSubmitting}
+          isDisabled={!isOnline}
+        />
+      }
     >
       <OfflineBanner message={t('auth.offline')} />
       {children}

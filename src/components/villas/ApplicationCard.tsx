@@ -27,7 +27,10 @@ export function ApplicationCard({ application }: { application?: CoordinatorAppl
               {t('villas.application.title')}
             </Text>
           ) : (
-            <Tag tone={status === 'pending' ? 'warning' : 'other'} label={t(`villas.application.${status}`)} />
+            <Tag
+              tone={status === 'pending' ? 'warning' : 'other'}
+              label={t(`villas.application.${status}`)}
+            />
           )}
         </Column>
         <Icon name="chevron-forward" size={18} color="secondaryText" />

@@ -6,7 +6,12 @@ import { brandColors, lightColors } from '../../config/colors';
 export function AreaPin({ isSelected }: { isSelected: boolean }) {
   return (
     <View style={[styles.pin, isSelected && styles.selected]}>
-      <Ionicons aria-hidden name="home" size={14} color={isSelected ? brandColors.onAccent : brandColors.text} />
+      <Ionicons
+        aria-hidden
+        name="home"
+        size={14}
+        color={isSelected ? brandColors.onAccent : brandColors.text}
+      />
     </View>
   );
 }

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useJoinRequestsInfiniteQuery } from '../../api/villaEndpoints';
-import { useApproveJoinRequestMutation, useDeclineJoinRequestMutation, type JoinRequest } from '../../generated/api';
+import {
+  useApproveJoinRequestMutation,
+  useDeclineJoinRequestMutation,
+  type JoinRequest,
+} from '../../generated/api';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useStore';
 import { MemberRow } from '../community/MemberRow';
@@ -20,8 +24,16 @@ export function JoinRequestList({ villaId }: { villaId: string }) {
     <PagedList
       query={query}
       getKey={(request) => request.id}
-      renderItem={(request) => <JoinRequestCard key={request.id} villaId={villaId} request={request} />}
-      empty={<EmptyState illustration={<VillaIllustration />} title={t('villas.requests.emptyTitle')} message={t('villas.requests.emptyMessage')} />}
+      renderItem={(request) => (
+        <JoinRequestCard key={request.id} villaId={villaId} request={request} />
+      )}
+      empty={
+        <EmptyState
+          illustration={<VillaIllustration />}
+          title={t('villas.requests.emptyTitle')}
+          message={t('villas.requests.emptyMessage')}
+        />
+      }
     />
   );
 }
@@ -40,10 +52,25 @@ function JoinRequestCard({ villaId, request }: { villaId: string; request: JoinR
   return (
     <Card>
       <MemberRow member={request.member} />
-      <Text color={request.introduction ? 'text' : 'secondaryText'}>{request.introduction || t('villas.requests.noIntroduction')}</Text>
+      <Text color={request.introduction ? 'text' : 'secondaryText'}>
+        {request.introduction || t('villas.requests.noIntroduction')}
+      </Text>
       <FieldRow>
-        <Button isCompact variant="secondary" label={t('villas.requests.decline')} isDisabled={!isOnline} isLoading={refusal.isLoading} onPress={() => decide('declined')} />
-        <Button isCompact label={t('villas.requests.approve')} isDisabled={!isOnline} isLoading={approval.isLoading} onPress={() => decide('approved')} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('villas.requests.decline')}
+          isDisabled={!isOnline}
+          isLoading={refusal.isLoading}
+          onPress={() => decide('declined')}
+        />
+        <Button
+          isCompact
+          label={t('villas.requests.approve')}
+          isDisabled={!isOnline}
+          isLoading={approval.isLoading}
+          onPress={() => decide('approved')}
+        />
       </FieldRow>
     </Card>
   );

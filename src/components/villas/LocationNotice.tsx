@@ -19,7 +19,9 @@ export function LocationNotice({ status, onChangePermission }: LocationNoticePro
       action={
         status !== 'unavailable' && (
           <TextLink
-            label={t(status === 'denied' ? 'villas.location.openSettings' : 'villas.location.allow')}
+            label={t(
+              status === 'denied' ? 'villas.location.openSettings' : 'villas.location.allow',
+            )}
             onPress={onChangePermission}
           />
         )

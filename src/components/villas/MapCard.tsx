@@ -32,7 +32,13 @@ export function MapCard({ caption, ...mapProps }: AreaMapProps & { caption: stri
 }
 
 const useStyles = createStyles((colors) => ({
-  frame: { padding: 10, overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  frame: {
+    padding: 10,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   caption: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

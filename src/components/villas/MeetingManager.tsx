@@ -12,7 +12,13 @@ import { Footer } from '../ui/Screen';
 import { MeetingCard } from './MeetingCard';
 import { VillaIllustration } from './VillaIllustration';
 
-export function MeetingManager({ villa, onRefresh }: { villa: VillaDetail; onRefresh: () => Promise<unknown> }) {
+export function MeetingManager({
+  villa,
+  onRefresh,
+}: {
+  villa: VillaDetail;
+  onRefresh: () => Promise<unknown>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -20,12 +26,27 @@ export function MeetingManager({ villa, onRefresh }: { villa: VillaDetail; onRef
       <List
         items={villa.meetings}
         getKey={(meeting) => meeting.id}
-        renderItem={(meeting) => <MeetingCard meeting={meeting} action={<MeetingMenu villaId={villa.id} meeting={meeting} />} />}
-        empty={<EmptyState illustration={<VillaIllustration />} title={t('villas.meetings.emptyTitle')} message={t('villas.meetings.emptyMessage')} />}
+        renderItem={(meeting) => (
+          <MeetingCard
+            meeting={meeting}
+            action={<MeetingMenu villaId={villa.id} meeting={meeting} />}
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration={<VillaIllustration />}
+            title={t('villas.meetings.emptyTitle')}
+            message={t('villas.meetings.emptyMessage')}
+          />
+        }
         onRefresh={onRefresh}
       />
       <Footer>
-        <Button icon="add" label={t('villas.meetings.add')} onPress={() => navigation.navigate('MeetingEditor', { villaId: villa.id })} />
+        <Button
+          icon="add"
+          label={t('villas.meetings.add')}
+          onPress={() => navigation.navigate('MeetingEditor', { villaId: villa.id })}
+        />
       </Footer>
     </>
   );
@@ -51,13 +72,27 @@ function MeetingMenu({ villaId, meeting }: { villaId: string; meeting: Meeting }
 
   return (
     <>
-      <IconButton isPlain icon="ellipsis-horizontal" label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        isPlain
+        icon="ellipsis-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         isOpen={isOpen}
         title={title}
         actions={[
-          { label: t('villas.meetings.edit'), icon: 'create', onPress: () => navigation.navigate('MeetingEditor', { villaId, meeting }) },
-          { label: t('villas.meetings.cancel'), icon: 'close-circle', isDestructive: true, onPress: confirmCancellation },
+          {
+            label: t('villas.meetings.edit'),
+            icon: 'create',
+            onPress: () => navigation.navigate('MeetingEditor', { villaId, meeting }),
+          },
+          {
+            label: t('villas.meetings.cancel'),
+            icon: 'close-circle',
+            isDestructive: true,
+            onPress: confirmCancellation,
+          },
         ]}
         onClose={() => setIsOpen(false)}
       />

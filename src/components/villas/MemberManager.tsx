@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useRemoveVillaMemberMutation, type MemberSummary, type VillaDetail } from '../../generated/api';
+import {
+  useRemoveVillaMemberMutation,
+  type MemberSummary,
+  type VillaDetail,
+} from '../../generated/api';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { MemberRow } from '../community/MemberRow';
 import { getMemberName } from '../community/memberText';
@@ -8,7 +12,13 @@ import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
 import { Column, Row } from '../ui/Stack';
 
-export function MemberManager({ villa, onRefresh }: { villa: VillaDetail; onRefresh: () => Promise<unknown> }) {
+export function MemberManager({
+  villa,
+  onRefresh,
+}: {
+  villa: VillaDetail;
+  onRefresh: () => Promise<unknown>;
+}) {
   const { t } = useTranslation();
   const runConfirmed = useConfirmedAction();
   const [removeMember] = useRemoveVillaMemberMutation();
@@ -34,7 +44,12 @@ export function MemberManager({ villa, onRefresh }: { villa: VillaDetail; onRefr
               <MemberRow member={member} />
             </Column>
             {member.id !== villa.coordinator.id && (
-              <IconButton isPlain icon="person-remove-outline" label={t('villas.remove.action', { name: getMemberName(member, t) })} onPress={() => confirmRemoval(member)} />
+              <IconButton
+                isPlain
+                icon="person-remove-outline"
+                label={t('villas.remove.action', { name: getMemberName(member, t) })}
+                onPress={() => confirmRemoval(member)}
+              />
             )}
           </Row>
         </Card>

@@ -26,16 +26,29 @@ export function MembershipAction({ villa }: { villa: VillaDetail }) {
   }
 
   if (relation === 'coordinator') {
-    return <Button icon="options" label={t('villas.panel.title')} onPress={() => navigation.navigate('CoordinatorPanel', { villaId })} />;
+    return (
+      <Button
+        icon="options"
+        label={t('villas.panel.title')}
+        onPress={() => navigation.navigate('CoordinatorPanel', { villaId })}
+      />
+    );
   }
   const openRequestForm = () => navigation.navigate('JoinRequest', { villaId, villaName: name });
   if (relation !== 'pending') {
-    return <Button label={t('villas.join.title')} isDisabled={!isOnline} onPress={openRequestForm} />;
+    return (
+      <Button label={t('villas.join.title')} isDisabled={!isOnline} onPress={openRequestForm} />
+    );
   }
   return (
     <FieldRow>
       <Button isDisabled label={t('villas.relations.pending')} onPress={openRequestForm} />
-      <Button variant="secondary" label={t('villas.withdraw.action')} isDisabled={!isOnline} onPress={confirmWithdrawal} />
+      <Button
+        variant="secondary"
+        label={t('villas.withdraw.action')}
+        isDisabled={!isOnline}
+        onPress={confirmWithdrawal}
+      />
     </FieldRow>
   );
 }

@@ -34,11 +34,18 @@ export function NearbyVillas({ center, isDevicePosition, notice }: NearbyVillasP
   const [radius, setRadius] = useState<number>(SEARCH_RADII_KM[0]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const refetchOptions = { refetchOnMountOrArgChange: true };
-  const query = useNearbyVillasInfiniteQuery({ radius, regionId, ...(isDevicePosition && center) }, refetchOptions);
+  const query = useNearbyVillasInfiniteQuery(
+    { radius, regionId, ...(isDevicePosition && center) },
+    refetchOptions,
+  );
   const own = useGetOwnVillasQuery(undefined, refetchOptions).data;
   const { currentData } = query;
-  const villas = useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
-  const distantOwnVillas = own?.items.filter(({ id }) => !villas.some((villa) => villa.id === id)) ?? [];
+  const villas = useMemo(
+    () => currentData?.pages.flatMap((page) => page.items) ?? [],
+    [currentData],
+  );
+  const distantOwnVillas =
+    own?.items.filter(({ id }) => !villas.some((villa) => villa.id === id)) ?? [];
   const widerRadius = SEARCH_RADII_KM.find((km) => km > radius);
 
   function selectVilla(villaId: string) {
@@ -61,7 +68,13 @@ export function NearbyVillas({ center, isDevicePosition, notice }: NearbyVillasP
         />
         <ChipRow>
           {SEARCH_RADII_KM.map((km) => (
-            <Chip key={km} role="radio" label={t('villas.distance', { km })} isSelected={km === radius} onPress={() => setRadius(km)} />
+            <Chip
+              key={km}
+              role="radio"
+              label={t('villas.distance', { km })}
+              isSelected={km === radius}
+              onPress={() => setRadius(km)}
+            />
           ))}
         </ChipRow>
       </Toolbar>
@@ -87,8 +100,17 @@ export function NearbyVillas({ center, isDevicePosition, notice }: NearbyVillasP
           )
         }
         empty={
-          <EmptyState illustration={<VillaIllustration />} title={t('villas.empty.title', { km: radius })} message={t('villas.empty.message')}>
-            {widerRadius && <Button label={t('villas.empty.widen', { km: widerRadius })} onPress={() => setRadius(widerRadius)} />}
+          <EmptyState
+            illustration={<VillaIllustration />}
+            title={t('villas.empty.title', { km: radius })}
+            message={t('villas.empty.message')}
+          >
+            {widerRadius && (
+              <Button
+                label={t('villas.empty.widen', { km: widerRadius })}
+                onPress={() => setRadius(widerRadius)}
+              />
+            )}
           </EmptyState>
         }
         footer={<ApplicationCard application={own?.application} />}

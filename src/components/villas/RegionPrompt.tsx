@@ -21,9 +21,24 @@ export function RegionPrompt({ onUseLocation }: { onUseLocation?: () => void }) 
       title={t('villas.noRegion.title')}
       message={t(onUseLocation ? 'villas.noRegion.locationMessage' : 'villas.noRegion.message')}
     >
-      <Button label={t('regions.placeholder')} onPress={() => setIsOpen(true)} isLoading={isSaving} />
-      {onUseLocation && <Button variant="secondary" icon="navigate" label={t('villas.location.use')} onPress={onUseLocation} />}
-      <RegionSheet isOpen={isOpen} onSelect={(region) => saveRegion(region.id)} onClose={() => setIsOpen(false)} />
+      <Button
+        label={t('regions.placeholder')}
+        onPress={() => setIsOpen(true)}
+        isLoading={isSaving}
+      />
+      {onUseLocation && (
+        <Button
+          variant="secondary"
+          icon="navigate"
+          label={t('villas.location.use')}
+          onPress={onUseLocation}
+        />
+      )}
+      <RegionSheet
+        isOpen={isOpen}
+        onSelect={(region) => saveRegion(region.id)}
+        onClose={() => setIsOpen(false)}
+      />
     </EmptyState>
   );
 }

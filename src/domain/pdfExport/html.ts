@@ -1,16 +1,14 @@
 import type { TFunction } from 'i18next';
-import { brandColors, lightColors } from '../../config/colors';
+import { lightColors } from '../../config/colors';
+import { LOGO_PATHS } from '../../config/logo';
 import type { Language } from '../../generated/api';
 import { formatDate } from '../dateFormats';
 import type { StoredRecord } from '../entities';
 import { startsMonth, type Book } from './book';
 import { buildStyles, type EmbeddedFonts } from './styles';
 
-const LOGO = `<svg viewBox="0 0 100 100">
-<path fill="${brandColors.accent}" d="M50 4c2 14 17 21 17 36a17 17 0 0 1-34 0c0-7 3-12 7-16 0 4 1 7 4 8-1-10 1-20 6-28z"/>
-<path fill="${brandColors.accentLight}" d="M50 32c4 5 8 9 8 14a8 8 0 0 1-16 0c0-5 4-9 8-14z"/>
-<path fill="${brandColors.text}" d="M8 65c14-5 29-4 40 5v25c-11-8-26-9-40-5zM92 65c-14-5-29-4-40 5v25c11-8 26-9 40-5z"/>
-</svg>`;
+const LOGO_ELEMENTS = LOGO_PATHS.map(({ fill, d }) => `<path fill="${fill}" d="${d}"/>`);
+const LOGO = `<svg viewBox="0 0 100 100">${LOGO_ELEMENTS.join('')}</svg>`;
 
 /** The document can run no script and load nothing. */
 const CONTENT_SECURITY_POLICY =

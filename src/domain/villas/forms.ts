@@ -2,7 +2,12 @@ import { format, parseISO } from 'date-fns';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import { regionChoiceSchema } from '../regions';
-import { buildLineSchema, buildOptionalTextSchema, buildRequiredSchema, buildTextSchema } from '../validation';
+import {
+  buildLineSchema,
+  buildOptionalTextSchema,
+  buildRequiredSchema,
+  buildTextSchema,
+} from '../validation';
 
 export const MAX_DESCRIPTION_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 500;
@@ -13,7 +18,9 @@ export const AREA_RADII_KM = [1, 3, 5, 10] as const;
 const FIRST_MEETING_HOUR = 6;
 const LAST_MEETING_HOUR = 21;
 
-export const joinRequestSchema = z.object({ introduction: buildOptionalTextSchema(MAX_NOTE_LENGTH) });
+export const joinRequestSchema = z.object({
+  introduction: buildOptionalTextSchema(MAX_NOTE_LENGTH),
+});
 
 export const applicationSchema = z.object({
   region: buildRequiredSchema(regionChoiceSchema, 'unknown_region'),

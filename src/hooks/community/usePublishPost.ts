@@ -1,8 +1,8 @@
 import type { PostFormValues } from '../../domain/community/posts';
 import { isLocalPhotoPath } from '../../domain/photos';
 import { useCreatePostMutation, type Post } from '../../generated/api';
+import { useIdempotencyId } from '../useIdempotencyId';
 import { useRuntime } from '../useRuntime';
-import { useIdempotencyId } from './useIdempotencyId';
 
 /** A picked photo's file stays until the next launch removes it, since a record may share it. */
 export function usePublishPost(): (values: PostFormValues) => Promise<Post> {

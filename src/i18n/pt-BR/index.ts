@@ -11,6 +11,9 @@ import { notifications } from './notifications';
 import { pdfExport, pdfExportErrors } from './pdfExport';
 import { plan, planErrors } from './plan';
 import { records } from './records';
+import { settings, settingsErrors } from './settings';
+import { staff, staffErrors } from './staff';
+import { support, supportErrors } from './support';
 import { sync } from './sync';
 import { villas, villasErrors } from './villas';
 
@@ -30,8 +33,11 @@ export const ptBR = {
   plan,
   records,
   regions,
+  settings,
+  staff,
   stages,
   subjects,
+  support,
   sync,
   tabs,
   villas,
@@ -43,6 +49,9 @@ export const ptBR = {
     ...messagesErrors,
     ...pdfExportErrors,
     ...planErrors,
-...villasErrors,
+    ...settingsErrors,
+    ...staffErrors,
+    ...supportErrors,
+    ...villasErrors,
   },
 };

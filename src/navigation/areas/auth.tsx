@@ -4,6 +4,7 @@ import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
 import { PlanInactiveScreen } from '../../screens/auth/PlanInactiveScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen';
+import { DataDeletionScreen } from '../../screens/settings/DataDeletionScreen';
 import { Stack } from '../Stack';
 
 export type AuthParamList = {
@@ -12,6 +13,7 @@ export type AuthParamList = {
   PasswordReset: { email: string };
   AccountLoading: undefined;
   PlanInactive: undefined;
+  InactiveDataDeletion: undefined;
   Onboarding: undefined;
 };
 
@@ -25,6 +27,11 @@ export const gateScreens = {
     </>
   ),
   loading: <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />,
-  planInactive: <Stack.Screen name="PlanInactive" component={PlanInactiveScreen} />,
+  planInactive: (
+    <>
+      <Stack.Screen name="PlanInactive" component={PlanInactiveScreen} />
+      <Stack.Screen name="InactiveDataDeletion" component={DataDeletionScreen} />
+    </>
+  ),
   onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
 };

@@ -26,7 +26,11 @@ export function OnboardingScreen() {
     dispatch(completeOnboarding(account.id));
   }
 
-  const profileForm = useProfileForm(() => setStep('child'));
+  const profileForm = useProfileForm();
+  const [submitProfile, isSavingProfile] = useSubmit(profileForm.form, async (values) => {
+    await profileForm.saveProfile(values);
+    setStep('child');
+  });
   const childForm = useChildForm(undefined);
   const [submitChild, isSavingChild] = useSubmit(childForm.form, async (fields) => {
     await childForm.saveChild(fields);
@@ -53,8 +57,8 @@ export function OnboardingScreen() {
       footer={
         <Button
           label={t(`auth.onboarding.${step}.submit`)}
-          onPress={step === 'profile' ? profileForm.submit : submitChild}
-          isLoading={profileForm.isSubmitting || isSavingChild}
+          onPress={step === 'profile' ? submitProfile : submitChild}
+          isLoading={isSavingProfile || isSavingChild}
         />
       }
     >

@@ -13,9 +13,10 @@ import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAction } from '../../hooks/useAction';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useAccount, useAppDispatch } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
 import { refreshAccount } from '../../store/accountSlice';
 
-export function PlanInactiveScreen() {
+export function PlanInactiveScreen({ navigation }: ScreenProps<'PlanInactive'>) {
   const { t } = useTranslation();
   const { format } = useDateFormatter();
   const dispatch = useAppDispatch();
@@ -73,6 +74,12 @@ export function PlanInactiveScreen() {
           isLoading={isRefreshing}
         />
         <Button variant="secondary" label={t('auth.signOut.action')} onPress={signOut} />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('settings.deletion.title')}
+          onPress={() => navigation.navigate('InactiveDataDeletion')}
+        />
       </Column>
     </AuthLayout>
   );

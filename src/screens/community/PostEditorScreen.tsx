@@ -13,11 +13,11 @@ import { TextField } from '../../components/ui/TextField';
 import { useToast } from '../../components/ui/Toast';
 import { buildPostSchema, MAX_POST_LENGTH } from '../../domain/community/posts';
 import { usePublishPost } from '../../hooks/community/usePublishPost';
-import { useTextDraft } from '../../hooks/community/useTextDraft';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'>) {

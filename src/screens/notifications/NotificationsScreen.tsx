@@ -13,10 +13,10 @@ import { SectionLabel } from '../../components/ui/SectionLabel';
 import { TextLink } from '../../components/ui/TextLink';
 import { radii } from '../../config/layout';
 import { useMarkAllNotificationsReadMutation } from '../../generated/api';
-import { useElapsedTimeFormatter } from '../../hooks/community/useElapsedTimeFormatter';
 import { useNotificationTarget } from '../../hooks/notifications/useNotificationTarget';
 import { useUnreadCounts } from '../../hooks/notifications/useUnreadCounts';
 import { useAction } from '../../hooks/useAction';
+import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
 import { useIsOnline } from '../../hooks/useStore';
 import { createStyles } from '../../hooks/useTheme';
 

@@ -4,32 +4,44 @@ import { AssistantRow } from '../../components/assistant/AssistantRow';
 import { ChildrenOverview } from '../../components/children/ChildrenOverview';
 import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { ProfileCard } from '../../components/settings/ProfileCard';
+import { StaffConsoleRow } from '../../components/staff/StaffConsoleRow';
 import { TabHeader } from '../../components/TabHeader';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { ScrollScreen } from '../../components/ui/Screen';
 import { VillasRow } from '../../components/villas/VillasRow';
-import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useAccount } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/types';
 
-export function MoreScreen() {
+export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const { t } = useTranslation();
-  const [signOut] = useSignOut();
+  const { role } = useAccount();
   return (
     <ScrollScreen header={<TabHeader title={t('tabs.More')} />}>
       <ProfileCard />
+      {role === 'staff' && (
+        <RowGroup>
+          <StaffConsoleRow />
+        </RowGroup>
+      )}
       <ChildrenOverview />
       <RowGroup>
         <AssistantRow />
-<VillasRow />
+        <VillasRow />
         <AchievementsRow />
       </RowGroup>
       <RowGroup>
         <NotificationsRow />
         <ListRow
-          icon="log-out"
+          icon="help-buoy"
+          tone="geography"
+          title={t('support.title')}
+          onPress={() => navigation.navigate('Support')}
+        />
+        <ListRow
+          icon="settings"
           tone="other"
-          title={t('auth.signOut.action')}
-          hasChevron={false}
-          onPress={signOut}
+          title={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
         />
       </RowGroup>
     </ScrollScreen>

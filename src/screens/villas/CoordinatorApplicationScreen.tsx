@@ -15,11 +15,17 @@ import { VillaIllustration } from '../../components/villas/VillaIllustration';
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import { findRegionChoice } from '../../domain/regions';
 import { applicationSchema, MAX_DESCRIPTION_LENGTH } from '../../domain/villas/forms';
-import { useCreateCoordinatorApplicationMutation, useGetOwnVillasQuery, type CoordinatorApplication } from '../../generated/api';
+import {
+  useCreateCoordinatorApplicationMutation,
+  useGetOwnVillasQuery,
+  type CoordinatorApplication,
+} from '../../generated/api';
 import { useAccount } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 
-export function CoordinatorApplicationScreen({ navigation }: ScreenProps<'CoordinatorApplication'>) {
+export function CoordinatorApplicationScreen({
+  navigation,
+}: ScreenProps<'CoordinatorApplication'>) {
   const { t } = useTranslation();
   const query = useGetOwnVillasQuery(undefined, { refetchOnMountOrArgChange: true });
   if (!query.data) return <PendingScreen title={t('villas.application.title')} query={query} />;
@@ -34,7 +40,10 @@ export function CoordinatorApplicationScreen({ navigation }: ScreenProps<'Coordi
       <EmptyState
         illustration={<VillaIllustration />}
         title={t('villas.application.pending')}
-        message={t('villas.application.pendingMessage', { name: application.proposedName, region: application.region })}
+        message={t('villas.application.pendingMessage', {
+          name: application.proposedName,
+          region: application.region,
+        })}
       >
         <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
       </EmptyState>
@@ -64,10 +73,19 @@ function ApplicationForm({ rejected }: { rejected: CoordinatorApplication | null
       form={form}
       submitLabel={t('villas.application.submit')}
       successMessage={t('villas.application.done')}
-      onSubmit={({ region, ...fields }) => createApplication({ newCoordinatorApplication: { ...fields, regionId: region.id } }).unwrap()}
+      onSubmit={({ region, ...fields }) =>
+        createApplication({
+          newCoordinatorApplication: { ...fields, regionId: region.id },
+        }).unwrap()
+      }
     >
       {rejected?.rejectionReason ? (
-        <Banner tone="warning" icon="information-circle" title={t('villas.application.rejected')} message={rejected.rejectionReason} />
+        <Banner
+          tone="warning"
+          icon="information-circle"
+          title={t('villas.application.rejected')}
+          message={rejected.rejectionReason}
+        />
       ) : (
         <Text color="secondaryText">{t('villas.application.message')}</Text>
       )}
@@ -81,8 +99,22 @@ function ApplicationForm({ rejected }: { rejected: CoordinatorApplication | null
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('description')}
       />
-      <TextField control={control} name="description" label={t('villas.form.description')} hint={t('villas.form.descriptionHint')} lengthLimit={MAX_DESCRIPTION_LENGTH} multiline />
-      <TextField control={control} name="experience" label={t('villas.application.experience')} hint={t('villas.application.experienceHint')} lengthLimit={MAX_DESCRIPTION_LENGTH} multiline />
+      <TextField
+        control={control}
+        name="description"
+        label={t('villas.form.description')}
+        hint={t('villas.form.descriptionHint')}
+        lengthLimit={MAX_DESCRIPTION_LENGTH}
+        multiline
+      />
+      <TextField
+        control={control}
+        name="experience"
+        label={t('villas.application.experience')}
+        hint={t('villas.application.experienceHint')}
+        lengthLimit={MAX_DESCRIPTION_LENGTH}
+        multiline
+      />
     </ServerFormScreen>
   );
 }

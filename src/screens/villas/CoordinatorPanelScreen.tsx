@@ -56,7 +56,20 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
   }
 
   return (
-    <Screen header={<StackHeader title={title} actions={<IconButton icon="settings-outline" label={t('villas.panel.menu')} onPress={() => setIsMenuOpen(true)} />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={title}
+          actions={
+            <IconButton
+              icon="settings-outline"
+              label={t('villas.panel.menu')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+        />
+      }
+    >
       <Toolbar>
         <OfflineBanner />
         <HeroCard watermark="home">
@@ -69,7 +82,11 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
             </Text>
           </Column>
         </HeroCard>
-        <SegmentedControl segments={SECTIONS.map((value) => ({ value, label: t(`villas.panel.${value}`) }))} value={section} onChange={setSection} />
+        <SegmentedControl
+          segments={SECTIONS.map((value) => ({ value, label: t(`villas.panel.${value}`) }))}
+          value={section}
+          onChange={setSection}
+        />
       </Toolbar>
       {section === 'requests' && <JoinRequestList villaId={villaId} />}
       {section === 'meetings' && <MeetingManager villa={villa} onRefresh={query.refetch} />}
@@ -78,8 +95,17 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
         isOpen={isMenuOpen}
         title={name}
         actions={[
-          { label: t('villas.form.title'), icon: 'create', onPress: () => navigation.navigate('VillaEditor', { villa }) },
-          { label: t('villas.close.action'), icon: 'close-circle', isDestructive: true, onPress: confirmClosing },
+          {
+            label: t('villas.form.title'),
+            icon: 'create',
+            onPress: () => navigation.navigate('VillaEditor', { villa }),
+          },
+          {
+            label: t('villas.close.action'),
+            icon: 'close-circle',
+            isDestructive: true,
+            onPress: confirmClosing,
+          },
         ]}
         onClose={() => setIsMenuOpen(false)}
       />

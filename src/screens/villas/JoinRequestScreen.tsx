@@ -14,7 +14,10 @@ export function JoinRequestScreen({ route }: ScreenProps<'JoinRequest'>) {
   const { villaId, villaName } = route.params;
   const { t } = useTranslation();
   const [createRequest] = useCreateJoinRequestMutation();
-  const form = useForm({ resolver: zodResolver(joinRequestSchema), defaultValues: { introduction: '' } });
+  const form = useForm({
+    resolver: zodResolver(joinRequestSchema),
+    defaultValues: { introduction: '' },
+  });
   return (
     <ServerFormScreen
       title={t('villas.join.title')}

@@ -10,7 +10,13 @@ import { SelectField } from '../../components/ui/SelectField';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { TextField } from '../../components/ui/TextField';
 import { MAX_NAME_LENGTH } from '../../config/limits';
-import { listMeetingTimes, MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH, meetingSchema, splitInstant } from '../../domain/villas/forms';
+import {
+  listMeetingTimes,
+  MAX_ADDRESS_LENGTH,
+  MAX_NOTE_LENGTH,
+  meetingSchema,
+  splitInstant,
+} from '../../domain/villas/forms';
 import { usePutMeetingMutation } from '../../generated/api';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
@@ -34,15 +40,48 @@ export function MeetingEditorScreen({ route }: ScreenProps<'MeetingEditor'>) {
       form={form}
       submitLabel={t('villas.meetings.save')}
       successMessage={t('villas.meetings.saved')}
-      onSubmit={(meetingFields) => putMeeting({ id: villaId, itemId: meetingId, meetingFields }).unwrap()}
+      onSubmit={(meetingFields) =>
+        putMeeting({ id: villaId, itemId: meetingId, meetingFields }).unwrap()
+      }
     >
       <FieldRow>
-        <DateField control={control} name="date" label={t('records.form.date')} minimumDate={today} />
-        <SelectField control={control} name="time" label={t('villas.meetings.time')} options={listMeetingTimes(start.time).map((time) => ({ value: time, label: time }))} />
+        <DateField
+          control={control}
+          name="date"
+          label={t('records.form.date')}
+          minimumDate={today}
+        />
+        <SelectField
+          control={control}
+          name="time"
+          label={t('villas.meetings.time')}
+          options={listMeetingTimes(start.time).map((time) => ({ value: time, label: time }))}
+        />
       </FieldRow>
-      <TextField control={control} name="title" label={t('villas.meetings.name')} lengthLimit={MAX_NAME_LENGTH} returnKeyType="next" onSubmitEditing={() => form.setFocus('address')} />
-      <TextField control={control} name="address" label={t('villas.meetings.address')} icon="location-outline" lengthLimit={MAX_ADDRESS_LENGTH} returnKeyType="next" onSubmitEditing={() => form.setFocus('notes')} />
-      <TextField control={control} name="notes" label={t('villas.meetings.notes')} lengthLimit={MAX_NOTE_LENGTH} multiline />
+      <TextField
+        control={control}
+        name="title"
+        label={t('villas.meetings.name')}
+        lengthLimit={MAX_NAME_LENGTH}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('address')}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('villas.meetings.address')}
+        icon="location-outline"
+        lengthLimit={MAX_ADDRESS_LENGTH}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('notes')}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('villas.meetings.notes')}
+        lengthLimit={MAX_NOTE_LENGTH}
+        multiline
+      />
       <Banner tone="primary" icon="lock-closed" message={t('villas.meetings.privacy')} />
     </ServerFormScreen>
   );

@@ -46,16 +46,28 @@ export function VillaDetailScreen({ navigation, route }: ScreenProps<'VillaDetai
   if (villa.status === 'closed') {
     return (
       <ScrollScreen header={header}>
-        <EmptyState illustration={<VillaIllustration />} title={t('villas.closed.title', { name })} message={t('villas.closed.message')}>
+        <EmptyState
+          illustration={<VillaIllustration />}
+          title={t('villas.closed.title', { name })}
+          message={t('villas.closed.message')}
+        >
           <Button label={t('villas.closed.action')} onPress={() => navigation.popTo('Villas')} />
         </EmptyState>
       </ScrollScreen>
     );
   }
   return (
-    <ScrollScreen header={header} footer={relation !== 'member' && <MembershipAction villa={villa} />}>
+    <ScrollScreen
+      header={header}
+      footer={relation !== 'member' && <MembershipAction villa={villa} />}
+    >
       <OfflineBanner />
-      <MapCard caption={t('villas.meetingArea')} center={villa.geo} viewRadiusKm={villa.areaRadiusKm * 1.6} areas={[villa]} />
+      <MapCard
+        caption={t('villas.meetingArea')}
+        center={villa.geo}
+        viewRadiusKm={villa.areaRadiusKm * 1.6}
+        areas={[villa]}
+      />
       <Column gap={4}>
         <Text role="heading" variant="title">
           {name}
@@ -71,7 +83,9 @@ export function VillaDetailScreen({ navigation, route }: ScreenProps<'VillaDetai
       {villa.meetings.map((meeting) => (
         <MeetingCard key={meeting.id} meeting={meeting} />
       ))}
-      {villa.meetings.length === 0 && <Text color="secondaryText">{t('villas.meetings.none')}</Text>}
+      {villa.meetings.length === 0 && (
+        <Text color="secondaryText">{t('villas.meetings.none')}</Text>
+      )}
       {!members && <Banner tone="other" icon="lock-closed" message={t('villas.membersOnly')} />}
 
       <SectionLabel label={t(members ? 'villas.families' : 'auth.roles.coordinator')} />
@@ -80,7 +94,14 @@ export function VillaDetailScreen({ navigation, route }: ScreenProps<'VillaDetai
           <MemberRow key={member.id} member={member} />
         ))}
       </RowGroup>
-      {relation === 'member' && <Button variant="secondaryDanger" label={t('villas.leave.action')} isDisabled={!isOnline} onPress={confirmLeaving} />}
+      {relation === 'member' && (
+        <Button
+          variant="secondaryDanger"
+          label={t('villas.leave.action')}
+          isDisabled={!isOnline}
+          onPress={confirmLeaving}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -45,19 +45,47 @@ export function VillaEditorScreen({ route }: ScreenProps<'VillaEditor'>) {
       form={form}
       submitLabel={t('common.save')}
       successMessage={t('villas.form.saved')}
-      onSubmit={({ region, ...fields }) => updateVilla({ id: villa.id, villaUpdate: { ...fields, regionId: region.id } }).unwrap()}
+      onSubmit={({ region, ...fields }) =>
+        updateVilla({ id: villa.id, villaUpdate: { ...fields, regionId: region.id } }).unwrap()
+      }
     >
-      <TextField control={control} name="name" label={t('villas.form.name')} lengthLimit={MAX_NAME_LENGTH} returnKeyType="next" onSubmitEditing={() => form.setFocus('description')} />
-      <TextField control={control} name="description" label={t('villas.form.description')} hint={t('villas.form.descriptionHint')} lengthLimit={MAX_DESCRIPTION_LENGTH} multiline />
+      <TextField
+        control={control}
+        name="name"
+        label={t('villas.form.name')}
+        lengthLimit={MAX_NAME_LENGTH}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('villas.form.description')}
+        hint={t('villas.form.descriptionHint')}
+        lengthLimit={MAX_DESCRIPTION_LENGTH}
+        multiline
+      />
       <RegionField control={control} name="region" onSelect={(region) => moveArea(region.geo)} />
       <Field label={t('villas.meetingArea')} hint={t('villas.form.areaHint')}>
         <Column>
           {hasMap && (
-            <MapCard caption={t('villas.form.mapCaption')} center={geo} viewRadiusKm={MAP_VIEW_RADIUS_KM} areas={[{ ...villa, geo, areaRadiusKm }]} onPressPosition={moveArea} />
+            <MapCard
+              caption={t('villas.form.mapCaption')}
+              center={geo}
+              viewRadiusKm={MAP_VIEW_RADIUS_KM}
+              areas={[{ ...villa, geo, areaRadiusKm }]}
+              onPressPosition={moveArea}
+            />
           )}
           <ChipRow>
             {AREA_RADII_KM.map((km) => (
-              <Chip key={km} role="radio" label={t('villas.distance', { km })} isSelected={km === areaRadiusKm} onPress={() => setValue('areaRadiusKm', km, { shouldDirty: true })} />
+              <Chip
+                key={km}
+                role="radio"
+                label={t('villas.distance', { km })}
+                isSelected={km === areaRadiusKm}
+                onPress={() => setValue('areaRadiusKm', km, { shouldDirty: true })}
+              />
             ))}
           </ChipRow>
         </Column>

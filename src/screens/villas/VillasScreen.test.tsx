@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, createTestApp, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  createTestApp,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 async function openVillas(locationOverrides) {
   const app = await createTestApp();

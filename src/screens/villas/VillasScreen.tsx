@@ -33,7 +33,11 @@ export function VillasScreen() {
       <NearbyVillas
         center={center}
         isDevicePosition={position !== null}
-        notice={status !== 'located' && <LocationNotice status={status} onChangePermission={changePermission} />}
+        notice={
+          status !== 'located' && (
+            <LocationNotice status={status} onChangePermission={changePermission} />
+          )
+        }
       />
     </Screen>
   );

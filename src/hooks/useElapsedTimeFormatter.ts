@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { measureElapsedTime } from '../../domain/community/elapsedTime';
-import { toDateString } from '../../domain/dates';
-import { useDateFormatter } from '../useDateFormatter';
+import { measureElapsedTime } from '../domain/community/elapsedTime';
+import { toDateString } from '../domain/dates';
+import { useDateFormatter } from './useDateFormatter';
 
 /** Returns a function that words an instant as "Just now", "25 min", "2 h" or its date. */
 export function useElapsedTimeFormatter(): (instant: string) => string {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { selectTextDraft, setTextDraft } from '../../store/messagesSlice';
-import { useAppDispatch, useAppSelector } from '../useStore';
+import { selectTextDraft, setTextDraft } from '../store/messagesSlice';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Typed text that outlives its screen and a restart. */
 export function useTextDraft(key: string): [text: string, setText: (text: string) => void] {

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { ProfileFields, useProfileForm } from '../../components/auth/ProfileFields';
+import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
+
+export function ProfileEditorScreen() {
+  const { t } = useTranslation();
+  const { form, saveProfile } = useProfileForm();
+  return (
+    <ServerFormScreen
+      title={t('settings.profile.title')}
+      form={form}
+      submitLabel={t('common.save')}
+      successMessage={t('settings.profile.saved')}
+      onSubmit={saveProfile}
+    >
+      <ProfileFields form={form} />
+    </ServerFormScreen>
+  );
+}

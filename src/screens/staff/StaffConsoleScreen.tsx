@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionLog } from '../../components/staff/ActionLog';
+import { ApplicationQueue } from '../../components/staff/ApplicationQueue';
+import { DeletionQueue } from '../../components/staff/DeletionQueue';
+import { MemberSearch } from '../../components/staff/MemberSearch';
+import { QUEUE_OPTIONS } from '../../components/staff/QueueList';
+import { ReportQueue } from '../../components/staff/ReportQueue';
+import { TicketQueue } from '../../components/staff/TicketQueue';
+import { OfflineBanner } from '../../components/ui/Banner';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { StackHeader } from '../../components/ui/Header';
+import { Screen, Toolbar } from '../../components/ui/Screen';
+import { useGetQueueCountsQuery } from '../../generated/api';
+
+const SECTIONS = {
+  tickets: TicketQueue,
+  applications: ApplicationQueue,
+  reports: ReportQueue,
+  deletions: DeletionQueue,
+  members: MemberSearch,
+  log: ActionLog,
+};
+
+type SectionName = keyof typeof SECTIONS;
+
+export function StaffConsoleScreen() {
+  const { t } = useTranslation();
+  const [sectionName, setSectionName] = useState<SectionName>('tickets');
+  const countsQuery = useGetQueueCountsQuery(undefined, QUEUE_OPTIONS);
+  const counts: Partial<Record<SectionName, number>> = countsQuery.data ?? {};
+  const Section = SECTIONS[sectionName];
+
+  function openSection(name: SectionName) {
+    setSectionName(name);
+    void countsQuery.refetch();
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('staff.title')} />}>
+      <Toolbar>
+        <OfflineBanner />
+        <ChipRow>
+          {(Object.keys(SECTIONS) as SectionName[]).map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`staff.sections.${name}`)}
+              count={counts[name]}
+              isSelected={name === sectionName}
+              onPress={() => openSection(name)}
+            />
+          ))}
+        </ChipRow>
+      </Toolbar>
+      <Section />
+    </Screen>
+  );
+}

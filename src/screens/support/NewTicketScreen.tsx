@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TOPIC_APPEARANCES } from '../../components/support/TicketCard';
+import { Field } from '../../components/ui/Field';
+import { OptionList } from '../../components/ui/OptionSheet';
+import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
+import { TextField } from '../../components/ui/TextField';
+import { APP_VERSION } from '../../config/version';
+import { MAX_TICKET_MESSAGE_LENGTH, TICKET_TOPICS, ticketSchema } from '../../domain/support';
+import { useCreateTicketMutation } from '../../generated/api';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectUnsentChangeCount } from '../../store/queueSelectors';
+
+export function NewTicketScreen() {
+  const { t } = useTranslation();
+  const unsentChangeCount = useAppSelector(selectUnsentChangeCount);
+  const [createTicket] = useCreateTicketMutation();
+  const { getId } = useIdempotencyId();
+  const form = useForm({
+    resolver: zodResolver(ticketSchema),
+    defaultValues: { topic: null, text: '' },
+  });
+  const topicOptions = TICKET_TOPICS.map((topic) => ({
+    value: topic,
+    label: t(`support.topics.${topic}`),
+    ...TOPIC_APPEARANCES[topic],
+  }));
+
+  return (
+    <ServerFormScreen
+      title={t('support.new')}
+      form={form}
+      submitLabel={t('support.send')}
+      successMessage={t('support.sent')}
+      onSubmit={({ topic, text }) => {
+        const id = getId(topic + text);
+        const newTicket = { id, topic, text, appVersion: APP_VERSION, unsentChangeCount };
+        return createTicket({ newTicket }).unwrap();
+      }}
+    >
+      <Controller
+        control={form.control}
+        name="topic"
+        render={({ field, fieldState }) => (
+          <Field label={t('support.topic')} errorCode={fieldState.error?.message}>
+            <OptionList options={topicOptions} value={field.value} onSelect={field.onChange} />
+          </Field>
+        )}
+      />
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('support.message')}
+        hint={t('support.messageHint')}
+        lengthLimit={MAX_TICKET_MESSAGE_LENGTH}
+        multiline
+      />
+    </ServerFormScreen>
+  );
+}
