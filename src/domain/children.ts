@@ -39,8 +39,6 @@ export const childFormSchema = z.object({
     ),
 });
 
-export type ChildFormValues = z.input<typeof childFormSchema>;
-
 /** The server never cascades to records, so the ones to delete are named here, first. */
 export function buildChildDeletion(childId: string, recordIds: string[]): Change[] {
   return [

@@ -23,3 +23,13 @@ test('the summary counts this year, and a streak that began last year and ended 
     streakDayCount: 3,
   });
 });
+
+test.each([
+  ['2027-03-12', 3],
+  ['2027-03-13', 3],
+  ['2027-03-14', 0],
+])('on %s, a run from 8 to 10 March shows as a streak of %i', (today, expectedDayCount) => {
+  const records = ['2027-03-08', '2027-03-09', '2027-03-10'].map((date) => ({ date }));
+
+  expect(summarizeSchoolYear(records, today).streakDayCount).toBe(expectedDayCount);
+});

@@ -1,5 +1,8 @@
 import { getSchoolYearRange, getYear, isWithinRange, shiftDate } from '../dates';
 
+/** A streak that ended on Friday still shows on Monday. */
+const STREAK_END_OFFSETS = [0, -1, -2, -3];
+
 export interface YearSummary {
   year: number;
   recordCount: number;
@@ -24,9 +27,10 @@ export function summarizeSchoolYear(records: { date: string }[], today: string):
   };
 }
 
-/** Consecutive days with a record. Today having none yet does not end the streak. */
+/** The latest run of consecutive days with a record, unless it ended over three days ago. */
 function countStreakDays(dates: Set<string>, today: string): number {
-  let date = dates.has(today) ? today : shiftDate(today, -1);
+  const recentDates = STREAK_END_OFFSETS.map((offset) => shiftDate(today, offset));
+  let date = recentDates.find((recentDate) => dates.has(recentDate)) ?? today;
   let dayCount = 0;
   while (dates.has(date)) {
     dayCount++;
