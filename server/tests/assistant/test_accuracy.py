@@ -33,7 +33,13 @@ def compose_replies(member, mode, texts, language):
 
 
 @pytest.mark.parametrize(
-    ("name", "floor"), [("informal_days", 0.9), ("oblique_days", 0.75), ("held_out_days", 0.85)]
+    ("name", "floor"),
+    [
+        ("informal_days", 0.9),
+        ("oblique_days", 0.75),
+        ("held_out_days", 0.85),
+        ("everyday_days", 0.85),
+    ],
 )
 @pytest.mark.parametrize("transform", [str, fold_text], ids=["as typed", "without accents"])
 def test_subject_accuracy_stays_above_its_floor(member, language, transform, name, floor):
