@@ -2,6 +2,7 @@ from datetime import timedelta
 from pathlib import Path
 
 from flask import request
+from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -21,11 +22,12 @@ from candeia.errors import (
 from candeia.jobs import create_celery
 from candeia.rate_limits import limiter
 from candeia.realtime.connections import init_sockets
-from candeia.services import Services
+from candeia.services import REDIS_TIMEOUTS, Services
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-# A full sync batch: 200 records of 5,000 characters, each up to 6 bytes as a JSON escape.
-MAX_REQUEST_BYTES = 8 * 1024 * 1024
+# The sync and media blueprints set limits of their own.
+MAX_REQUEST_BYTES = 1024 * 1024
+DATABASE_WAIT_SECONDS = 10
 
 
 def create_api() -> OpenAPI:
@@ -40,8 +42,24 @@ def create_api() -> OpenAPI:
         ),
         doc_ui=False,
     )
+    # An empty path parameter answers 404, not a redirect to another route.
+    app.url_map.merge_slashes = False
     register_blueprints(app)
     return app
+
+
+def _build_engine_options(settings: Settings) -> dict[str, object]:
+    statement_timeout = f"{settings.database_statement_timeout_seconds}s"
+    return {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": settings.database_pool_size,
+        "pool_timeout": DATABASE_WAIT_SECONDS,
+        "hide_parameters": True,
+        "connect_args": {
+            "connect_timeout": DATABASE_WAIT_SECONDS,
+            "options": f"-c timezone=UTC -c statement_timeout={statement_timeout}",
+        },
+    }
 
 
 def create_app(settings: Settings, services: Services) -> OpenAPI:
@@ -52,14 +70,16 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
         ),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": 10,
-            "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=_build_engine_options(settings),
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_LEVEL=3,
+        COMPRESS_MIMETYPES=["application/json"],
+        # Above the size of a token pair, whose compressed length could reveal its content.
+        COMPRESS_MIN_SIZE=4096,
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=180),
         RATELIMIT_STORAGE_URI=services.rate_limit_storage_url,
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
         # A socket event has no endpoint, and Flask-Limiter exempts a request without one.
         RATELIMIT_REQUEST_IDENTIFIER=lambda: request.endpoint or "socket",
     )
@@ -69,6 +89,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     db.init_app(app)
     limiter.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
     JWTManager(app)
     Mail(app)
     register_error_handlers(app)

@@ -11,6 +11,8 @@ class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    database_statement_timeout_seconds: int = Field(default=20, ge=1)
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
     public_url: str

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from flask import current_app
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -47,8 +48,14 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 def commit_transaction() -> None:
-    """Commit, then run deferred callbacks. Routes get this from `ApiBlueprint`."""
+    """Commit, then run deferred callbacks. Routes get this from `ApiBlueprint`.
+
+    A callback's failure is logged, not raised: the caller must learn that its rows are stored.
+    """
     callbacks = db.session.info.pop("after_commit_callbacks", [])
     db.session.commit()
     for callback in callbacks:
-        callback()
+        try:
+            callback()
+        except Exception:
+            current_app.logger.exception("callback failed after commit")

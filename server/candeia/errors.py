@@ -3,11 +3,15 @@
 from flask import Flask, Response, current_app
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from candeia.schemas import ApiModel
+
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, BrokerError)
 
 _FIELD_CODES = {
     "missing": "required",
@@ -79,15 +83,22 @@ def _handle_token_error(error: Exception) -> Response:
     return build_error_response(ApiError(401, "unauthorized", f"invalid token: {error}"))
 
 
-def _handle_database_error(error: OperationalError) -> Response:
-    current_app.logger.error("database operation failed: %s", type(error.orig).__name__)
-    return build_error_response(ApiError(503, "service_unavailable", "database is unavailable"))
+def convert_outage_error(error: Exception) -> ApiError:
+    service_name = "task queue" if isinstance(error, BrokerError) else "database"
+    cause = error.__cause__ or error
+    current_app.logger.error("%s is unavailable: %s", service_name, type(cause).__name__)
+    return ApiError(503, "service_unavailable", f"{service_name} is unavailable")
+
+
+def _handle_outage_error(error: Exception) -> Response:
+    return build_error_response(convert_outage_error(error))
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(HTTPException, _handle_http_error)
-    app.register_error_handler(OperationalError, _handle_database_error)
+    for outage_class in OUTAGE_ERRORS:
+        app.register_error_handler(outage_class, _handle_outage_error)
     # Flask-JWT-Extended registers a handler per exception class, several of which answer 422.
     for error_class in list(app.error_handler_spec[None][None]):
         if issubclass(error_class, JWTExtendedException | PyJWTError):

@@ -2,7 +2,6 @@ import smtplib
 import ssl
 from dataclasses import dataclass, field
 
-from celery import shared_task
 from flask import render_template
 from flask_mail import Connection, Mail, Message
 
@@ -11,9 +10,6 @@ from candeia.schemas import Language
 from candeia.services import get_services
 
 SMTP_TIMEOUT_SECONDS = 15
-
-# Declares a task that sends mail. smtplib raises subclasses of OSError.
-mail_task = shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=12)
 
 
 @dataclass(frozen=True)

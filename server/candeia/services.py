@@ -5,6 +5,9 @@ from typing import Protocol
 from flask import current_app
 from flask_mail import Message
 
+REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 2}
+"""In seconds. A request continues without Redis, so it must not wait long for it."""
+
 
 class Mailer(Protocol):
     def send(self, message: Message) -> None: ...

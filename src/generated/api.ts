@@ -258,6 +258,13 @@ const injectedRtkApi = api
           providesTags: ["health"],
         },
       ),
+      checkReadiness: build.query<
+        CheckReadinessApiResponse,
+        CheckReadinessApiArg
+      >({
+        query: () => ({ url: `/health/ready` }),
+        providesTags: ["health"],
+      }),
       listLessons: build.query<ListLessonsApiResponse, ListLessonsApiArg>({
         query: (queryArg) => ({
           url: `/lessons`,
@@ -1207,6 +1214,8 @@ export type JoinGroupApiArg = {
 };
 export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
 export type ListLessonsApiResponse = /** status 200 OK */ LessonPage;
 export type ListLessonsApiArg = {
   cursor?: string | null;
@@ -2377,6 +2386,7 @@ export const {
   useLeaveGroupMutation,
   useJoinGroupMutation,
   useCheckLivenessQuery,
+  useCheckReadinessQuery,
   useListLessonsQuery,
   useDeleteLessonMutation,
   usePutLessonMutation,

@@ -44,6 +44,8 @@ def authorize_request() -> None:
         return
     verify_jwt_in_request()
     user = load_session_user(get_current_session_id())
+    # For the request log, which cannot read `user` after a failed transaction has expired it.
+    g.current_user_id = user.id
     if access is Access.STAFF and user.role is not Role.STAFF:
         raise ApiError(403, "staff_only", f"role is {user.role}; expected staff")
     if access is Access.ACTIVE_PLAN and not user.passes_plan_gate:

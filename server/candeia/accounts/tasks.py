@@ -1,4 +1,3 @@
-from celery import shared_task
 from sqlalchemy import select, update
 
 from candeia.accounts.models import PlanStatus, User
@@ -8,10 +7,11 @@ from candeia.accounts.wording import RESET_WORDING
 from candeia.clock import get_publisher_date
 from candeia.config import get_settings
 from candeia.database import commit_transaction, db
-from candeia.mail import MailContent, mail_task, send_mail
+from candeia.jobs import retrying_task
+from candeia.mail import MailContent, send_mail
 
 
-@mail_task
+@retrying_task
 def send_reset_mail(email: str) -> None:
     """Look the address up here, so the request is the same for known and unknown addresses."""
     user = db.session.scalar(select(User).where(User.email == email))
@@ -30,7 +30,7 @@ def send_reset_mail(email: str) -> None:
     send_mail(user.email, user.language, content)
 
 
-@shared_task
+@retrying_task
 def expire_plans() -> None:
     expired_user_ids = db.session.scalars(
         update(User)

@@ -12,7 +12,7 @@ from candeia.community.schemas import NewPost
 from candeia.community.visibility import load_visible_post
 from candeia.database import db
 from candeia.errors import ApiError, FieldError, NotFoundError
-from candeia.media.service import filter_owned_paths
+from candeia.media.service import retain_owned_paths
 from candeia.moderation.rate_limits import POST_LIMIT, check_member_rate_limit
 from candeia.notifications.models import NotificationRow, NotificationType
 from candeia.notifications.service import build_excerpt, create_notification, delete_notifications
@@ -25,7 +25,7 @@ def build_post_path(post_id: UUID) -> str:
 
 def create_post(author: User, post: NewPost) -> None:
     """A retry with the same id changes nothing. Asking a question joins its group."""
-    if post.photo_path and not filter_owned_paths(author.id, [post.photo_path]):
+    if post.photo_path and not retain_owned_paths(author.id, [post.photo_path]):
         raise FieldError("photoPath", "media_not_found", "not an upload of this member")
     if post.group_id:
         join_group(author.id, post.group_id)

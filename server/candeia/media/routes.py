@@ -17,6 +17,7 @@ blueprint = ApiBlueprint("media")
 def check_declared_size() -> None:
     """Refuse an oversized upload from its Content-Length, before the body is read."""
     service.check_upload_size((request.content_length or 0) - MAX_MULTIPART_OVERHEAD_BYTES)
+    request.max_content_length = service.MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
 
 
 @blueprint.post("/media", status=201)

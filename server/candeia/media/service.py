@@ -3,7 +3,7 @@ from collections.abc import Collection
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
 from candeia.clock import get_current_time
@@ -27,20 +27,24 @@ def store_photo(owner_id: UUID, stream: IO[bytes]) -> str:
     content = stream.read(MAX_PHOTO_BYTES + 1)
     check_upload_size(len(content))
     path = hashlib.sha256(owner_id.bytes + content).hexdigest()[:40] + ".jpg"
-    for size, encoded in run_in_thread(render_photo_sizes, content).items():
-        write_file(get_photo_file(path, size), encoded)
+    encoded_sizes = run_in_thread(render_photo_sizes, content)
+    # The row comes first, because its lock keeps the clean-up job away from the files.
     db.session.execute(
         insert(Media)
         .values(path=path, owner_id=owner_id)
         .on_conflict_do_update(
-            index_elements=[Media.path], set_={"uploaded_at": get_current_time()}
+            index_elements=[Media.path],
+            set_={"uploaded_at": get_current_time(), "unreferenced_since": None},
         )
     )
+    for size, encoded in encoded_sizes.items():
+        write_file(get_photo_file(path, size), encoded)
     return path
 
 
-def filter_owned_paths(owner_id: UUID, paths: Collection[str]) -> set[str]:
+def retain_owned_paths(owner_id: UUID, paths: Collection[str]) -> set[str]:
+    """Return the owner's uploads among `paths`, and restart their retention period."""
     if not paths:
         return set()
-    statement = select(Media.path).where(Media.owner_id == owner_id, Media.path.in_(paths))
-    return set(db.session.scalars(statement))
+    statement = update(Media).where(Media.owner_id == owner_id, Media.path.in_(paths))
+    return set(db.session.scalars(statement.values(unreferenced_since=None).returning(Media.path)))

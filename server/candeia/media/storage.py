@@ -1,6 +1,8 @@
 from pathlib import Path
 from uuid import uuid4
 
+from flask import current_app
+
 from candeia.config import get_settings
 from candeia.errors import ApiError
 from candeia.media.schemas import PhotoSize
@@ -8,6 +10,11 @@ from candeia.media.schemas import PhotoSize
 
 def get_photo_file(path: str, size: PhotoSize) -> Path:
     return get_settings().media_directory.resolve() / "photos" / path[:2] / f"{size}-{path}"
+
+
+def delete_photo_files(path: str) -> None:
+    for size in PhotoSize:
+        get_photo_file(path, size).unlink(missing_ok=True)
 
 
 def write_file(file: Path, content: bytes) -> None:
@@ -19,4 +26,5 @@ def write_file(file: Path, content: bytes) -> None:
         temporary_file.replace(file)
     except OSError as error:
         message = f"media directory is not writable: {error.strerror}"
+        current_app.logger.error(message)
         raise ApiError(503, "service_unavailable", message) from error

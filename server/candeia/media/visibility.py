@@ -4,13 +4,13 @@ from candeia.accounts.models import Role, User
 from candeia.community.models import PostRow
 from candeia.community.visibility import is_post_visible
 from candeia.database import db
-from candeia.media.service import filter_owned_paths
+from candeia.media.models import Media
 from candeia.moderation.models import ReportRow, ReportStatus
 
 
 def can_view_photo(viewer: User, path: str) -> bool:
     """Its owner can; others through a post that they can see, and staff through an open report."""
-    if filter_owned_paths(viewer.id, [path]):
+    if db.session.scalar(select(Media.owner_id).filter_by(path=path)) == viewer.id:
         return True
     grants = [exists().where(PostRow.photo_path == path, is_post_visible(viewer.id))]
     if viewer.role is Role.STAFF:

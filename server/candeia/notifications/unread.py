@@ -2,12 +2,12 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from candeia.database import db
+from candeia.database import db, run_after_commit
 from candeia.messaging.models import MessageRow
 from candeia.moderation.blocks import select_blocked_ids
 from candeia.notifications.models import NotificationRow
 from candeia.notifications.schemas import UnreadCounts
-from candeia.realtime.events import emit_event, run_socket_action_after_commit
+from candeia.realtime.events import emit_event
 
 
 def count_unread(user_id: UUID) -> UnreadCounts:
@@ -27,6 +27,4 @@ def count_unread(user_id: UUID) -> UnreadCounts:
 
 def emit_unread_counts(user_id: UUID) -> None:
     """Counted after commit, so that the event includes concurrent transactions."""
-    run_socket_action_after_commit(
-        lambda: emit_event(user_id, "unread:update", count_unread(user_id))
-    )
+    run_after_commit(lambda: emit_event(user_id, "unread:update", count_unread(user_id)))

@@ -4,8 +4,7 @@ from candeia.accounts.models import User
 from candeia.community.models import PostRow
 from candeia.database import db
 from candeia.media.models import Media
-from candeia.media.schemas import PhotoSize
-from candeia.media.storage import get_photo_file
+from candeia.media.storage import delete_photo_files
 from candeia.moderation.models import ReportRow, ReportStatus
 from candeia.notifications.models import NotificationRow
 from candeia.notifications.service import delete_notifications
@@ -20,8 +19,7 @@ def erase_user(user: User) -> None:
     Files go first: if the transaction then fails, the rows still list them for the next attempt.
     """
     for path in db.session.scalars(select(Media.path).filter_by(owner_id=user.id)):
-        for size in PhotoSize:
-            get_photo_file(path, size).unlink(missing_ok=True)
+        delete_photo_files(path)
 
     villas = select(VillaRow).filter_by(coordinator_id=user.id, status=VillaStatus.ACTIVE)
     for villa in db.session.scalars(villas.with_for_update()).all():

@@ -1,11 +1,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery import shared_task
 from sqlalchemy import select, update
 
 from candeia.clock import get_current_time
 from candeia.database import commit_transaction, db
+from candeia.jobs import retrying_task
 from candeia.privacy.erasure import erase_user
 from candeia.privacy.models import DELETION_PERIOD, DeletionRequestRow, DeletionStatus
 from candeia.staff.alerts import StaffAlert, alert_staff
@@ -13,7 +13,7 @@ from candeia.staff.alerts import StaffAlert, alert_staff
 REMINDER_LEAD_TIME = timedelta(days=7)
 
 
-@shared_task
+@retrying_task
 def delete_account(request_id: str) -> None:
     """Safe to repeat, and to run twice at once."""
     request = db.session.get(DeletionRequestRow, UUID(request_id), with_for_update=True)
@@ -25,7 +25,7 @@ def delete_account(request_id: str) -> None:
     commit_transaction()
 
 
-@shared_task
+@retrying_task
 def follow_up_deletions() -> None:
     """Queue each unfinished deletion again, and remind staff once of each near deadline."""
     is_pending = DeletionRequestRow.status == DeletionStatus.PENDING

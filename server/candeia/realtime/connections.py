@@ -10,17 +10,19 @@ from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
 from jwt import PyJWTError
-from socketio.exceptions import ConnectionRefusedError  # type: ignore[import-untyped]
+from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy import delete
 
 from candeia.accounts.access import load_session_user
 from candeia.accounts.models import User
 from candeia.accounts.signals import access_changed
 from candeia.clock import get_current_time
-from candeia.database import commit_transaction, db
-from candeia.errors import ApiError
-from candeia.realtime.events import run_socket_action_after_commit, socketio
+from candeia.database import commit_transaction, db, run_after_commit
+from candeia.errors import OUTAGE_ERRORS, ApiError, convert_outage_error
+from candeia.realtime.events import socketio
 from candeia.realtime.models import SocketConnection
+from candeia.services import REDIS_TIMEOUTS
 
 MAX_PACKET_BYTES = 100_000
 
@@ -35,7 +37,11 @@ def init_sockets(app: Flask, message_queue_url: str | None) -> None:
         # A socket is authenticated by its token, never by a cookie, so any origin is safe.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_PACKET_BYTES,
-        message_queue=message_queue_url,
+        client_manager=(
+            RedisManager(message_queue_url, redis_options=REDIS_TIMEOUTS)
+            if message_queue_url
+            else None
+        ),
     )
 
 
@@ -67,13 +73,23 @@ def _close_socket(sid: str) -> None:
     socketio.server.disconnect(sid, namespace="/")  # type: ignore[attr-defined]
 
 
+def close_all_transports() -> None:
+    """Close this process's sockets below Socket.IO, which makes clients reconnect by themselves."""
+    socketio.server.eio.disconnect()  # type: ignore[attr-defined]
+
+
 @socketio.on("connect")
 def open_connection(auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        user, expires_at = _authenticate_token(token)
-    except ApiError as error:
-        raise ConnectionRefusedError(error.message, {"code": error.code}) from error
+        _register_connection(token)
+    except (ApiError, *OUTAGE_ERRORS) as error:
+        refusal = error if isinstance(error, ApiError) else convert_outage_error(error)
+        raise ConnectionRefusedError(refusal.message, {"code": refusal.code}) from error
+
+
+def _register_connection(token: object) -> None:
+    user, expires_at = _authenticate_token(token)
     current_time = get_current_time()
     # A process that crashed leaves its rows behind.
     db.session.execute(
@@ -108,4 +124,4 @@ def close_user_sockets(user_id: UUID) -> None:
         .returning(SocketConnection.sid)
     )
     for sid in sids:
-        run_socket_action_after_commit(partial(_close_socket, sid))
+        run_after_commit(partial(_close_socket, sid))

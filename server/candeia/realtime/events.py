@@ -1,9 +1,7 @@
 """Server-to-client events. Each user's sockets share a room named by the user's id."""
 
-from collections.abc import Callable
 from uuid import UUID
 
-from flask import current_app
 from flask_socketio import SocketIO
 
 from candeia.database import run_after_commit
@@ -17,24 +15,12 @@ class SyncChange(ApiModel):
     revision: int
 
 
-def run_socket_action_after_commit(action: Callable[[], object]) -> None:
-    """Log a failure instead of raising: the rows are committed, and clients refetch them."""
-
-    def run_action() -> None:
-        try:
-            action()
-        except Exception:
-            current_app.logger.exception("socket action failed after commit")
-
-    run_after_commit(run_action)
-
-
 def emit_event(user_id: UUID, event: str, payload: ApiModel) -> None:
     socketio.emit(event, payload.model_dump(mode="json", by_alias=True), to=str(user_id))
 
 
 def emit_after_commit(user_id: UUID, event: str, payload: ApiModel) -> None:
-    run_socket_action_after_commit(lambda: emit_event(user_id, event, payload))
+    run_after_commit(lambda: emit_event(user_id, event, payload))
 
 
 @batch_applied.connect

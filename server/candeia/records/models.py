@@ -2,6 +2,7 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from candeia.sync.models import SyncedRow, declare_reference
@@ -27,3 +28,6 @@ class RecordRow(SyncedRow):
     body: Mapped[str]
     photo_path: Mapped[str | None]
     plan_item_id: Mapped[UUID | None] = declare_reference("plan_items")
+
+
+Index(None, RecordRow.photo_path, postgresql_where=RecordRow.photo_path.is_not(None))

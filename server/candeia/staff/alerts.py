@@ -8,7 +8,8 @@ from sqlalchemy import select
 
 from candeia.accounts.models import Role, User
 from candeia.database import db, run_after_commit
-from candeia.mail import MailContent, mail_task, send_mail
+from candeia.jobs import retrying_task
+from candeia.mail import MailContent, send_mail
 from candeia.schemas import Language
 
 
@@ -42,7 +43,7 @@ def alert_staff(alert: StaffAlert) -> None:
         run_after_commit(partial(send_alert_mail.delay, str(staff_id), alert))
 
 
-@mail_task
+@retrying_task
 def send_alert_mail(staff_id: str, alert: str) -> None:
     staff = db.session.get(User, UUID(staff_id))
     if staff is not None:

@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from candeia.database import db
-from candeia.mail import MailContent, mail_task, send_mail
+from candeia.jobs import retrying_task
+from candeia.mail import MailContent, send_mail
 from candeia.schemas import Language
 from candeia.support.models import TicketMessageRow, TicketRow
 
@@ -15,7 +16,7 @@ _FOOTERS = {
 }
 
 
-@mail_task
+@retrying_task
 def send_reply_mail(message_id: str) -> None:
     message = db.session.get(TicketMessageRow, UUID(message_id))
     if message is None:

@@ -1,3 +1,5 @@
+from flask import request
+
 from candeia.accounts.access import get_current_user
 from candeia.errors import ApiError
 from candeia.routing import ApiBlueprint
@@ -12,7 +14,15 @@ from candeia.sync.schemas import (
     PushResponse,
 )
 
+# A full batch: 200 records of 5,000 characters, each up to 6 bytes as a JSON escape.
+MAX_BATCH_BYTES = 8 * 1024 * 1024
+
 blueprint = ApiBlueprint("sync")
+
+
+@blueprint.flask_blueprint.before_request
+def raise_size_limit() -> None:
+    request.max_content_length = MAX_BATCH_BYTES
 
 
 @blueprint.post("/sync")

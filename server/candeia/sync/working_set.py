@@ -7,7 +7,7 @@ from sqlalchemy import inspect, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from candeia.database import db
-from candeia.media.service import filter_owned_paths
+from candeia.media.service import retain_owned_paths
 from candeia.sync.collections import COLLECTIONS, OnDelete
 from candeia.sync.models import CollectionName, OwnerRevision, SyncedRow, Tombstone
 from candeia.sync.schemas import Mutation, Operation
@@ -22,7 +22,7 @@ class WorkingSet:
         self.revision = self._counter.revision
         self.rows: dict[CollectionName, dict[UUID, SyncedRow]] = {name: {} for name in COLLECTIONS}
         self.foreign_ids: set[UUID] = set()
-        self.owned_photo_paths = filter_owned_paths(owner_id, _collect_photo_paths(mutations))
+        self.owned_photo_paths = retain_owned_paths(owner_id, _collect_photo_paths(mutations))
         self._new_tombstones: list[dict[str, object]] = []
 
         ids_by_collection = _collect_ids(mutations)

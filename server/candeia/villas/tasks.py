@@ -2,12 +2,13 @@ from uuid import UUID
 
 from candeia.accounts.models import User
 from candeia.database import db
-from candeia.mail import MailContent, mail_task, send_mail
+from candeia.jobs import retrying_task
+from candeia.mail import MailContent, send_mail
 from candeia.villas.events import VillaEvent
 from candeia.villas.wording import DECISION_BODIES, DECISION_SUBJECTS
 
 
-@mail_task
+@retrying_task
 def send_decision_mail(user_id: str, event: str, villa_name: str, reason: str | None) -> None:
     user = db.session.get(User, UUID(user_id))
     if user is None:

@@ -4,6 +4,7 @@ from tests.access.rule import Rule
 RULES = {
     "GET /static/<path:filename>": Rule(Access.PUBLIC),
     "GET /health/live": Rule(Access.PUBLIC),
+    "GET /health/ready": Rule(Access.PUBLIC),
     "GET /auth/publisher": Rule(Access.PUBLIC),
     "POST /auth/signup": Rule(Access.PUBLIC),
     "POST /auth/signin": Rule(Access.PUBLIC),

@@ -1,0 +1,39 @@
+"""Read by gunicorn when it starts in this directory. WEB_CONCURRENCY sets the process count.
+
+Nothing from `candeia` is imported at the top, and the app is not preloaded, because gevent must
+patch the standard library first.
+"""
+
+import os
+
+from pythonjsonlogger.json import JsonFormatter
+
+wsgi_app = "candeia.production:app"
+bind = os.environ.get("BIND_ADDRESS", "127.0.0.1:8000")
+worker_class = "gevent"
+# Each open socket takes one, and HTTP requests wait when none is free.
+worker_connections = 5000
+# Longer than the proxy's idle timeout, so that the proxy closes first.
+keepalive = 75
+graceful_timeout = 60
+control_socket_disable = True
+# TRUSTED_PROXY_COUNT alone decides which forwarded headers count.
+forwarded_allow_ips = ""
+
+
+def on_starting(server):
+    for handler in server.log.error_log.handlers:
+        handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
+
+
+def post_worker_init(worker):
+    import gevent
+
+    from candeia.realtime.connections import close_all_transports
+
+    def close_sockets_on_shutdown():
+        while worker.alive:
+            gevent.sleep(0.5)
+        close_all_transports()
+
+    gevent.spawn(close_sockets_on_shutdown)
