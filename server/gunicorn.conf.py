@@ -15,6 +15,8 @@ worker_class = "gevent"
 worker_connections = 5000
 # Longer than the proxy's idle timeout, so that the proxy closes first.
 keepalive = 75
+# Also limits start-up, which the default of 30 seconds can interrupt on a busy machine.
+timeout = 120
 graceful_timeout = 60
 control_socket_disable = True
 # TRUSTED_PROXY_COUNT alone decides which forwarded headers count.

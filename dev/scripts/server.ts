@@ -49,7 +49,7 @@ export function buildProductionEnvironment(purpose: string) {
 export function buildServeCommand(host: string, port: number): string {
   return [
     `${PYTHON} -m gunicorn --bind ${host}:${port} --worker-class gevent`,
-    '--worker-connections 5000 --keep-alive 75 --graceful-timeout 1 --log-level warning',
-    "--no-control-socket 'dev.server.app:create_development_app()'",
+    '--worker-connections 5000 --keep-alive 75 --timeout 120 --graceful-timeout 1',
+    "--log-level warning --no-control-socket 'dev.server.app:create_development_app()'",
   ].join(' ');
 }

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from flask import current_app
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, Index, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from candeia.clock import get_current_time
@@ -40,6 +40,12 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def declare_substring_index(column_name: str) -> Index:
+    """A trigram index, which serves `contains` for three characters or more."""
+    operators = {column_name: "gin_trgm_ops"}
+    return Index(None, column_name, postgresql_using="gin", postgresql_ops=operators)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy import Computed, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from candeia.clock import get_publisher_date
-from candeia.database import Base, CreationTime, PrimaryKey, UserReference
+from candeia.database import Base, CreationTime, PrimaryKey, UserReference, declare_substring_index
 from candeia.schemas import Language
 
 
@@ -23,7 +23,7 @@ class PlanStatus(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (Index(None, "created_at", "id"), declare_substring_index("search_text"))
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from candeia.assistant import quota
@@ -19,6 +19,12 @@ from candeia.library.models import LibraryItemRow
 from candeia.library.service import select_owned_items
 from candeia.pagination import paginate_rows
 from candeia.schemas import Language
+
+_REQUEST_TEXTS = select(AssistantMessage.request_id, AssistantMessage.text).where(
+    AssistantMessage.owner_id == bindparam("owner_id"),
+    AssistantMessage.role == AssistantRole.USER,
+    AssistantMessage.request_id.in_(bindparam("request_ids")),
+)
 
 
 def answer_request(
@@ -94,10 +100,9 @@ def _store_exchange(
 def _describe_exchanges(
     owner_id: UUID, replies: Sequence[AssistantMessage]
 ) -> list[AssistantExchange]:
-    requests = db.session.scalars(
-        _select_messages(owner_id, AssistantRole.USER).where(
-            AssistantMessage.request_id.in_([reply.request_id for reply in replies])
-        )
+    requests = db.session.execute(
+        _REQUEST_TEXTS,
+        {"owner_id": owner_id, "request_ids": [reply.request_id for reply in replies]},
     )
     request_texts = {request.request_id: request.text for request in requests}
     citations = _load_citations(owner_id, replies)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from candeia.accounts.models import User
-from candeia.database import Base, CreationTime, PrimaryKey, UserReference
+from candeia.database import Base, CreationTime, PrimaryKey, UserReference, declare_substring_index
 
 PostReference = Annotated[UUID, mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))]
 
@@ -47,6 +47,10 @@ class PostRow(Base):
     __table_args__ = (
         Index("ix_posts_feed", "created_at", "id", postgresql_where=text("group_id IS NULL")),
         Index(None, "group_id", "created_at", "id", postgresql_where=text("group_id IS NOT NULL")),
+        Index(
+            "ix_posts_questions", "created_at", "id", postgresql_where=text("group_id IS NOT NULL")
+        ),
+        declare_substring_index("search_text"),
         Index(None, "author_id", "created_at", "id"),
         Index(None, "photo_path", postgresql_where=text("photo_path IS NOT NULL")),
     )

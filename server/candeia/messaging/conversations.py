@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, or_, select, update
+from sqlalchemy import Select, Uuid, bindparam, case, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -16,6 +16,33 @@ from candeia.moderation.blocks import load_unblocked_member, select_blocked_ids
 from candeia.notifications.models import NotificationRow
 from candeia.notifications.service import mark_notifications_read
 from candeia.pagination import PageQuery, paginate_rows
+
+_MEMBER_ID = bindparam("member_id", type_=Uuid())
+_IS_IN_CONVERSATION = MessageRow.conversation_id == ConversationRow.id
+_LAST_MESSAGE = aliased(MessageRow)
+_LAST_MESSAGE_ID = (
+    select(MessageRow.id)
+    .where(_IS_IN_CONVERSATION)
+    .order_by(MessageRow.sent_at.desc(), MessageRow.id.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+_UNREAD_COUNT = (
+    select(func.count())
+    .where(_IS_IN_CONVERSATION, MessageRow.recipient_id == _MEMBER_ID, ~MessageRow.is_read)
+    .scalar_subquery()
+)
+_OTHER_MEMBER_ID = case(
+    (ConversationRow.first_member_id == _MEMBER_ID, ConversationRow.second_member_id),
+    else_=ConversationRow.first_member_id,
+)
+_DETAILS = (
+    select(ConversationRow.id, User, _LAST_MESSAGE, _UNREAD_COUNT)
+    .join_from(ConversationRow, User, User.id == _OTHER_MEMBER_ID)
+    .outerjoin(_LAST_MESSAGE, _LAST_MESSAGE.id == _LAST_MESSAGE_ID)
+    .where(ConversationRow.id.in_(bindparam("conversation_ids")))
+    .order_by(ConversationRow.last_message_at.desc(), ConversationRow.id.desc())
+)
 
 
 def build_conversation_path(conversation_id: UUID) -> str:
@@ -51,31 +78,8 @@ def list_conversations(member_id: UUID, query: PageQuery) -> ConversationPage:
 
 
 def describe_conversations(member_id: UUID, rows: Sequence[ConversationRow]) -> list[Conversation]:
-    is_in_conversation = MessageRow.conversation_id == ConversationRow.id
-    last_message = aliased(MessageRow)
-    last_message_id = (
-        select(MessageRow.id)
-        .where(is_in_conversation)
-        .order_by(MessageRow.sent_at.desc(), MessageRow.id.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    unread_count = (
-        select(func.count())
-        .where(is_in_conversation, MessageRow.recipient_id == member_id, ~MessageRow.is_read)
-        .scalar_subquery()
-    )
-    other_member_id = case(
-        (ConversationRow.first_member_id == member_id, ConversationRow.second_member_id),
-        else_=ConversationRow.first_member_id,
-    )
-    details = db.session.execute(
-        select(ConversationRow.id, User, last_message, unread_count)
-        .join_from(ConversationRow, User, User.id == other_member_id)
-        .outerjoin(last_message, last_message.id == last_message_id)
-        .where(ConversationRow.id.in_([row.id for row in rows]))
-        .order_by(ConversationRow.last_message_at.desc(), ConversationRow.id.desc())
-    )
+    parameters = {"member_id": member_id, "conversation_ids": [row.id for row in rows]}
+    details = db.session.execute(_DETAILS, parameters)
     return [
         Conversation(
             id=conversation_id,
