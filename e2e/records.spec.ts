@@ -171,3 +171,18 @@ for (const timezoneId of ['America/Sao_Paulo', 'America/Rio_Branco', 'Asia/Tokyo
     });
   });
 }
+
+test('the list survives searches that are typed and cleared quickly', async ({ page }) => {
+  for (const title of ['Beans', 'Clay', 'Moon', 'Rivers']) {
+    await createRecord(member, child, { title });
+  }
+  await openApp(page, member);
+  const search = page.getByRole('searchbox');
+
+  for (let count = 0; count < 10; count++) {
+    await search.pressSequentially('bea');
+    await search.clear();
+  }
+
+  await expect(page.getByTestId('record-card')).toHaveCount(4);
+});

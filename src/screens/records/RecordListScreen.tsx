@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordCard } from '../../components/records/RecordCard';
 import { RecordDateHeader } from '../../components/records/RecordDateHeader';
@@ -24,12 +24,9 @@ export function RecordListScreen({ navigation }: TabScreenProps<'Record'>) {
   const { sync } = useRuntime();
   const records = useAppSelector(selectRecords);
   const [filter, setFilter] = useState(EMPTY_RECORD_FILTER);
-  const appliedFilter = useDeferredValue(filter);
-  const rows = useMemo(
-    () => insertDateHeaders(filterRecords(records, appliedFilter)),
-    [records, appliedFilter],
-  );
-  const foldedQuery = foldText(appliedFilter.query);
+  // Not deferred: FlashList keeps the row indices of an interrupted render, and then throws.
+  const rows = useMemo(() => insertDateHeaders(filterRecords(records, filter)), [records, filter]);
+  const foldedQuery = foldText(filter.query);
   const header = (
     <>
       <TabHeader title={t('tabs.Record')} />
