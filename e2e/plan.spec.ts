@@ -70,6 +70,19 @@ test('deleting the record makes its item pending and red again', async ({ page }
   await expect(getLessonTitle(page)).toHaveCSS('color', OVERDUE_RED);
 });
 
+test('an item added to a finished day is listed', async ({ page }) => {
+  const { member, child } = await createFamily();
+  await createUnit(member, child, { 'The lion': '2027-03-10' });
+  await openPlan(page, member);
+  await pressRow(page, 'The lion');
+  await pressButton(page, 'Save record');
+  await expect(getText(page, 'All caught up')).toBeVisible();
+
+  await createUnit(member, child, { [LESSON]: '2027-03-10' });
+
+  await expect(getPlanItem(page, LESSON)).toBeVisible();
+});
+
 test('completing an item takes two taps', async ({ page }) => {
   await openFamilyPlan(page, { [LESSON]: '2027-03-10' });
   const getTapCount = await startCountingTaps(page);

@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/layout';
@@ -34,6 +34,7 @@ export function List<Item>(props: ListProps<Item>) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [refresh, isRefreshing] = useAction(async () => onRefresh?.());
+  const generation = useGeneration(items.length === 0);
 
   return (
     <FlashList
@@ -41,6 +42,7 @@ export function List<Item>(props: ListProps<Item>) {
       data={items}
       CellRendererComponent={Cell}
       keyExtractor={getKey}
+      getItemType={(item, index) => `${generation}:${props.getItemType?.(item, index)}`}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
       ListFooterComponent={<>{footer}</>}
@@ -68,6 +70,17 @@ export function List<Item>(props: ListProps<Item>) {
       }}
     />
   );
+}
+
+/**
+ * Counts the changes of `isEmpty`. FlashList estimates heights by item type, and a hidden screen's
+ * rows can measure 0. A list that is then emptied and refilled renders no row unless its types
+ * are new.
+ */
+function useGeneration(isEmpty: boolean): number {
+  const [state, setState] = useState({ isEmpty, generation: 0 });
+  if (state.isEmpty !== isEmpty) setState({ isEmpty, generation: state.generation + 1 });
+  return state.generation;
 }
 
 /** FlashList throws on a late layout event from a row that the list no longer has. */
