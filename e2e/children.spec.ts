@@ -13,14 +13,18 @@ import {
 } from './support/app';
 import { fillNewRecord, getRecordCard } from './support/records';
 
-async function addChild(page, birthDate) {
-  await openTab(page, 'More');
-  await pressButton(page, 'See all');
+async function submitNewChild(page, birthDate) {
   await pressButton(page, 'Add a child');
   await getField(page, 'Name').fill('Bento');
   await chooseDate(page, 'Birth date', birthDate);
   await chooseOption(page, 'Stage', 'Elementary');
   await pressButton(page, 'Save child');
+}
+
+async function addChild(page, birthDate) {
+  await openTab(page, 'More');
+  await pressButton(page, 'See all');
+  await submitNewChild(page, birthDate);
 }
 
 async function deleteChild(page, name, choice) {
@@ -83,4 +87,14 @@ test('siblings share one upload, which outlives the deletion of one of them', as
     .toMatchObject([{ childId: bento.id, photoPath: expect.stringMatching(/\.jpg$/) }]);
   await expect(getRecordCard(page, 'Planting day').getByRole('img')).toBeVisible();
   expect(uploadCount).toBe(1);
+});
+
+test('a child added from the record editor is selected for that record', async ({ page }) => {
+  await openApp(page, await createMember());
+  await fillNewRecord(page, 'The beans sprouted');
+
+  await submitNewChild(page, '2017-03-10');
+  await pressButton(page, 'Save record');
+
+  await expect(getRecordCard(page, 'The beans sprouted')).toContainText('Bento');
 });

@@ -97,3 +97,15 @@ test('a module added to the plan is scheduled, and its item opens the lesson', a
 
   await expect(page.getByText('Each part of a plant has a job.')).toBeVisible();
 });
+
+test('a family with one child is not asked whom a module is for', async ({ page }) => {
+  const member = await createLibraryMember();
+  await member.request('DELETE', `/children/${member.clara.id}`);
+  await openApp(page, member);
+  await expect(getText(page, 'Your year starts here')).toBeVisible();
+  await openPlantsModule(page);
+
+  await pressButton(page, 'Add to plan');
+
+  await expect(getText(page, 'Science · Bento')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Child } from '../../generated/api';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -18,6 +19,19 @@ export function ChildSelector(props: ChildSelectorProps) {
   const { options, selectedIds, allowsMultiple, errorCode, onChange } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAddingChild = useRef(false);
+  const firstChildId = options[0]?.id;
+
+  useEffect(() => {
+    if (!isAddingChild.current || !firstChildId) return;
+    isAddingChild.current = false;
+    onChange([firstChildId]);
+  }, [firstChildId, onChange]);
+
+  function addFirstChild() {
+    isAddingChild.current = true;
+    navigation.navigate('ChildEditor', {});
+  }
 
   function toggleChild(childId: string) {
     if (!allowsMultiple) onChange([childId]);
@@ -39,11 +53,7 @@ export function ChildSelector(props: ChildSelectorProps) {
           />
         ))}
         {options.length === 0 && (
-          <Chip
-            icon="add"
-            label={t('children.add')}
-            onPress={() => navigation.navigate('ChildEditor', {})}
-          />
+          <Chip icon="add" label={t('children.add')} onPress={addFirstChild} />
         )}
       </ChipRow>
       <FieldError code={errorCode} />

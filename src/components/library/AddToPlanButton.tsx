@@ -29,11 +29,17 @@ export function AddToPlanButton({ source, ...buttonProps }: AddToPlanButtonProps
   }
 
   const [addUnit, isAdding] = useAction(async (childId: string) => {
-    await closeSheet();
+    if (isChoosingChild) await closeSheet();
     const { unitId, changes } = buildUnitChanges(selectTables(store.getState()), childId, source);
     if (changes.length > 0) await sync.saveChanges(changes);
     navigation.navigate('ScheduleUnit', { unitId });
   });
+
+  function startAdding() {
+    const onlyChild = children.length === 1 ? children[0] : undefined;
+    if (onlyChild) void addUnit(onlyChild.id);
+    else setIsChoosingChild(true);
+  }
 
   async function addChild() {
     await closeSheet();
@@ -47,7 +53,7 @@ export function AddToPlanButton({ source, ...buttonProps }: AddToPlanButtonProps
         icon="calendar-outline"
         label={t('library.addToPlan')}
         isLoading={isAdding}
-        onPress={() => setIsChoosingChild(true)}
+        onPress={startAdding}
       />
       <Sheet
         isOpen={isChoosingChild}
