@@ -126,3 +126,16 @@ test.describe('on a phone in Portuguese', () => {
     await expect(getField(page, 'E-mail')).toHaveValue('ana@');
   });
 });
+
+test('a member who skipped onboarding adds a name from More', async ({ page }) => {
+  await openApp(page, await createMember(null));
+  await pressButton(page, 'Skip');
+  await openTab(page, 'More');
+
+  await getText(page, 'Add your name').click();
+  await getField(page, 'Your name').fill('Júlia Ramos');
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'Júlia Ramos')).toBeVisible();
+  await expect(getText(page, 'Add your name')).toHaveCount(0);
+});

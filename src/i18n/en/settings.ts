@@ -6,7 +6,12 @@ export const settings = {
   sections: { account: 'Account', app: 'App', privacy: 'Privacy' },
   languages: { system: 'Same as phone', en: 'English', 'pt-BR': 'Português (Brasil)' },
   themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
-  profile: { title: 'Profile', saved: 'Profile saved' },
+  profile: {
+    title: 'Profile',
+    saved: 'Profile saved',
+    addName: 'Add your name',
+    addNameHint: 'So that other families know who you are',
+  },
   password: {
     title: 'Change password',
     current: 'Current password',

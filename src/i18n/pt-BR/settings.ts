@@ -8,7 +8,12 @@ export const settings: typeof english.settings = {
   sections: { account: 'Conta', app: 'Aplicativo', privacy: 'Privacidade' },
   languages: { system: 'O do celular', en: 'English', 'pt-BR': 'Português (Brasil)' },
   themes: { system: 'O do celular', light: 'Claro', dark: 'Escuro' },
-  profile: { title: 'Perfil', saved: 'Perfil salvo' },
+  profile: {
+    title: 'Perfil',
+    saved: 'Perfil salvo',
+    addName: 'Informe seu nome',
+    addNameHint: 'Para que as outras famílias reconheçam você',
+  },
   password: {
     title: 'Alterar senha',
     current: 'Senha atual',

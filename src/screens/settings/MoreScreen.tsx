@@ -14,10 +14,20 @@ import type { TabScreenProps } from '../../navigation/types';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const { t } = useTranslation();
-  const { role } = useAccount();
+  const { displayName, role } = useAccount();
   return (
     <ScrollScreen header={<TabHeader title={t('tabs.More')} />}>
       <ProfileCard />
+      {!displayName && (
+        <RowGroup>
+          <ListRow
+            icon="person"
+            title={t('settings.profile.addName')}
+            subtitle={t('settings.profile.addNameHint')}
+            onPress={() => navigation.navigate('ProfileEditor')}
+          />
+        </RowGroup>
+      )}
       {role === 'staff' && (
         <RowGroup>
           <StaffConsoleRow />
