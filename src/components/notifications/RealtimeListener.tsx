@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { communityApi, refreshPost } from '../../api/communityEndpoints';
 import type { MemberNotification } from '../../generated/api';
 import { useNotificationTarget } from '../../hooks/notifications/useNotificationTarget';
@@ -19,6 +20,7 @@ export function RealtimeListener() {
   useSocketConnection();
   usePushToken();
   const { push } = useServices();
+  const navigation = useContext(NavigationContainerRefContext);
   const dispatch = useAppDispatch();
   const { isTargetOpen, openTarget } = useNotificationTarget();
   const [shown, setShown] = useState<MemberNotification | null>(null);
@@ -32,6 +34,13 @@ export function RealtimeListener() {
     if (notification.type === 'achievement' || !isTargetOpen(notification)) setShown(notification);
   });
   useEffect(() => push.onReceive((notification) => receiveNotification(notification)), [push]);
+
+  // The banner would cover the same notification in the list, or the screen that it announces.
+  const dismissRedundantBanner = useEffectEvent(() => {
+    const isListOpen = navigation?.getCurrentRoute()?.name === 'Notifications';
+    if (shown && (isListOpen || isTargetOpen(shown))) setShown(null);
+  });
+  useEffect(() => navigation?.addListener('state', () => dismissRedundantBanner()), [navigation]);
 
   if (!shown) return null;
   return (

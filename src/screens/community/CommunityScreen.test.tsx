@@ -234,6 +234,19 @@ describe('realtime', () => {
     expect(await screen.findByLabelText('Write a comment…')).toBeVisible();
   });
 
+  test.each([
+    ['the notification list', /^Notifications/],
+    ['its target', 'Comments, 0'],
+  ])('a banner is dismissed on opening %s', async (_destination, controlName) => {
+    const { api, push } = await openCommunity();
+    api.on('GET /notifications', () => buildPage([]));
+    await runAndSettle(() => push.emit(buildNotification()));
+
+    await pressControl(controlName);
+
+    expect(screen.queryByTestId('notification-banner')).toBeNull();
+  });
+
   test('unread:update changes the badges', async () => {
     const { socket } = await openCommunity();
 
