@@ -33,6 +33,8 @@ export function ScrollScreen({ header, footer, children }: ScreenProps & { foote
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.gutter}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll content that holds no control.
+        tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
