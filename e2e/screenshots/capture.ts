@@ -4,7 +4,7 @@ import { expect } from '../support/app';
 const SETTLE_DURATION_MS = 450;
 const OUTPUT_DIRECTORY = '.build/screenshots';
 
-async function saveScreenshot(page, variant, name) {
+export async function saveScreenshot(page, variant, name) {
   await page.waitForTimeout(SETTLE_DURATION_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
 }

@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -63,7 +63,7 @@ const useStyles = createStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '16%',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'center',

@@ -37,7 +37,7 @@ export function ChildrenOverview() {
             style={styles.tile}
           >
             <ChildAvatar child={child} size={46} />
-            <Text variant="control" weight="semibold" isCentered numberOfLines={2}>
+            <Text variant="control" weight="semibold" isCentered numberOfLines={1}>
               {child.name}, {calculateAge(child.birthDate, today)}
             </Text>
             <Text variant="caption" weight="regular" color="secondaryText" numberOfLines={1}>
@@ -59,5 +59,5 @@ export function ChildrenOverview() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: 3, paddingHorizontal: 4, paddingVertical: 12 },
+  tile: { flex: 1, alignItems: 'center', gap: 3, paddingHorizontal: 2, paddingVertical: 12 },
 });

@@ -42,12 +42,14 @@ export function TicketCard({ ticket, memberName, onPress }: TicketCardProps) {
       <Row gap={spacing.gap} align="flex-start">
         <IconTile {...TOPIC_APPEARANCES[ticket.topic]} />
         <Column fills gap={0}>
-          <Text variant="cardTitle">{t(`support.topics.${ticket.topic}`)}</Text>
+          <Row justify="space-between">
+            <Text variant="cardTitle">{t(`support.topics.${ticket.topic}`)}</Text>
+            <TicketStatusTag status={ticket.status} />
+          </Row>
           <Text variant="metadata" color="secondaryText">
             {[memberName, formatElapsedTime(ticket.createdAt)].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <TicketStatusTag status={ticket.status} />
       </Row>
       <Text variant="control" weight="regular" numberOfLines={2}>
         {ticket.excerpt}

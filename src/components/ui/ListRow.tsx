@@ -85,7 +85,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: 52,
     paddingVertical: 8,
   },
-  detail: { maxWidth: '40%', textAlign: 'right' },
+  detail: { maxWidth: '32%', textAlign: 'right' },
   group: { gap: 0, paddingVertical: 0 },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -29,9 +29,9 @@ export function Text(props: TextProps) {
       {...nativeProps}
       style={[
         textVariants[variant],
-        { color: resolveColor(colors, color), flexShrink: 1 },
+        { color: resolveColor(colors, color), flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
-        isCentered && { textAlign: 'center' },
+        isCentered && { textAlign: 'center', maxWidth: '100%' },
         style,
       ]}
     />

@@ -4,7 +4,7 @@ export const community: typeof english.community = {
   unnamedMember: 'Membro do Candeia',
   shareRecord: 'Compartilhar com a comunidade',
   askGroup: 'Perguntar a um grupo',
-  roles: { member: 'Membro', coordinator: 'Coordenação de vila', staff: 'Equipe Candeia' },
+  roles: { member: 'Membro', coordinator: 'Coordenação de villa', staff: 'Equipe Candeia' },
   elapsed: { now: 'Agora', minutes: '{{amount}} min', hours: '{{amount}} h' },
   feed: {
     title: 'Mural',

@@ -11,7 +11,7 @@ export const notifications: typeof english.notifications = {
   dismiss: 'Dispensar',
   empty: {
     title: 'Tudo tranquilo por aqui',
-    message: 'Curtidas, respostas, mensagens e novidades da sua vila aparecem aqui.',
+    message: 'Curtidas, respostas, mensagens e novidades da sua villa aparecem aqui.',
   },
   like: '{{name}} curtiu sua publicação',
   comment: '{{name}} comentou sua publicação',

@@ -96,7 +96,7 @@ export const villas: typeof english.villas = {
     rejected: 'Candidatura não aprovada',
   },
   panel: {
-    title: 'Painel da coordenação',
+    title: 'Painel da villa',
     menu: 'Ajustes da villa',
     requests: 'Pedidos',
     meetings: 'Encontros',
