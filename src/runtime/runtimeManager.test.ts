@@ -162,6 +162,38 @@ test('an undone deletion is never sent', async () => {
   expect([countRows('records'), api.findRequests('POST /sync')]).toEqual([1, []]);
 });
 
+describe('with a record whose creation the server refuses', () => {
+  let deletion;
+
+  beforeEach(async () => {
+    api.syncServer.findRejectionCode = ({ operation }) =>
+      operation === 'upsert' ? 'parent_deleted' : null;
+    services.connectivity.setOnline(false);
+    await saveRecords(1);
+    deletion = buildDeletion('records', getQueue()[0].entityId);
+  });
+
+  test('deleting it before the refusal leaves nothing to fix', async () => {
+    await getRuntime().sync.saveChanges([deletion]);
+
+    services.connectivity.setOnline(true);
+    await advanceTime();
+
+    expect(getQueue()).toEqual([]);
+  });
+
+  test('undoing its deletion brings its text back', async () => {
+    services.connectivity.setOnline(true);
+    await advanceTime();
+    const { undo } = await getRuntime().sync.saveUndoableChanges([deletion]);
+    await getRuntime().sync.synchronize();
+
+    await undo();
+
+    expect(getQueue()).toMatchObject([{ kind: 'create', state: { status: 'failed' } }]);
+  });
+});
+
 test('signing out clears the snapshot and the cache, and keeps the queue', async () => {
   api.syncServer.addEntity('children', buildChildFields());
   await getRuntime().sync.synchronize();

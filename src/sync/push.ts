@@ -1,8 +1,12 @@
 import { classifyFailure, isRequestRefusal } from '../api/failures';
 import { selectNextBatch } from '../domain/queue/batch';
-import { getLocalPhotoPath, type QueuedMutation } from '../domain/queue/mutations';
+import {
+  findSupersededMutations,
+  getLocalPhotoPath,
+  type QueuedMutation,
+} from '../domain/queue/mutations';
 import type { Mutation, PushResponse } from '../generated/api';
-import { forgetUpload, setMutationStates } from '../store/queueSlice';
+import { forgetUpload, removeMutations, setMutationStates } from '../store/queueSlice';
 import { checkEpoch, type SyncContext } from './context';
 
 export function sendMutations(context: SyncContext, mutations: Mutation[]): Promise<PushResponse> {
@@ -20,6 +24,7 @@ export function markFailed(context: SyncContext, mutations: QueuedMutation[], co
  */
 export async function pushQueue(context: SyncContext, onPhotoLost: () => void): Promise<void> {
   for (;;) {
+    removeSupersededMutations(context);
     const { mutations, uploadedPaths } = context.store.getState().queue;
     const batch = selectNextBatch(mutations, (mutation) => {
       const localPath = getLocalPhotoPath(mutation);
@@ -40,6 +45,12 @@ export async function pushQueue(context: SyncContext, onPhotoLost: () => void): 
       markFailed(context, batch, failure.code);
     }
   }
+}
+
+function removeSupersededMutations({ store, heldMutationIds }: SyncContext): void {
+  const { mutations } = store.getState().queue;
+  const superseded = findSupersededMutations(mutations, ({ id }) => !heldMutationIds.has(id));
+  store.dispatch(removeMutations(superseded.map(({ id }) => id)));
 }
 
 function serializeMutation(

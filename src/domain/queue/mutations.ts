@@ -46,12 +46,17 @@ export function appendMutations(
   queue: QueuedMutation[],
   additions: QueuedMutation[],
 ): QueuedMutation[] {
-  const failedEntityIds = new Set(
-    queue.filter(({ state }) => state.status === 'failed').map(({ entityId }) => entityId),
+  const failedKinds = new Map(
+    queue
+      .filter(({ state }) => state.status === 'failed')
+      .map(({ entityId, kind }) => [entityId, kind]),
   );
   let result = [...queue];
   for (const addition of additions) {
-    if (failedEntityIds.delete(addition.entityId)) result = mergeIntoFailed(result, addition);
+    // A new deletion absorbs nothing, so that Undo brings the failed change back.
+    const failedKind = failedKinds.get(addition.entityId);
+    const isFix = failedKind && (addition.kind !== 'delete' || failedKind === 'delete');
+    if (isFix) result = mergeIntoFailed(result, addition);
     else if (addition.kind !== 'update' || Object.keys(addition.fields).length > 0) {
       result.push(addition);
     }
@@ -76,6 +81,26 @@ function mergeIntoFailed(queue: QueuedMutation[], fix: QueuedMutation): QueuedMu
   const firstIndex = queue.findIndex((mutation) => mutation === absorbed[0]);
   result.splice(Math.max(firstIndex, lastParentIndex + 1), 0, merged);
   return result;
+}
+
+/** The failed and waiting upserts of each entity that a final deletion would otherwise wait behind. */
+export function findSupersededMutations(
+  queue: QueuedMutation[],
+  isFinal: (deletion: QueuedMutation) => boolean,
+): QueuedMutation[] {
+  const deletedIds = new Set(
+    queue
+      .filter((entry) => entry.kind === 'delete' && isFinal(entry))
+      .map(({ entityId }) => entityId),
+  );
+  const upserts = queue.filter(
+    ({ kind, entityId, state }) =>
+      kind !== 'delete' && state.status !== 'applied' && deletedIds.has(entityId),
+  );
+  const failedIds = new Set(
+    upserts.filter(({ state }) => state.status === 'failed').map(({ entityId }) => entityId),
+  );
+  return upserts.filter(({ entityId }) => failedIds.has(entityId));
 }
 
 /** The mutations that cannot apply once `removed` is gone, because it creates what they need. */
