@@ -10,7 +10,7 @@ import { createComment, createPost } from '../support/community';
 import { createLibraryMember, pressCard } from '../support/library';
 import { createUnit, openAppAtFixedTime } from '../support/plan';
 import { createVilla } from '../support/villas';
-import { saveScreenshot } from './capture';
+import { captureVariant } from './capture';
 
 const LONG_WORD = 'Pneumoultramicroscopicossilicovulcanoconiótico';
 /** Vila Bela da Santíssima Trindade, MT: the longest name of a municipality. */
@@ -25,7 +25,7 @@ const TITLE = buildText(MAX_TITLE_LENGTH);
 const PROFILE = { displayName: NAME, regionId: REGION_ID };
 
 function capturePage(page, name) {
-  return saveScreenshot(page, 'long-text', name);
+  return captureVariant(page, 'long-text', name);
 }
 
 function pressFirst(page, testId) {

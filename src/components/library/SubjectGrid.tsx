@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/layout';
 import type { SubjectSummary } from '../../domain/library/catalog';
 import type { Stage } from '../../generated/api';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SUBJECT_ICONS } from '../subjects';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -11,12 +12,10 @@ import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function SubjectGrid({ stage, subjects }: { stage: Stage; subjects: SubjectSummary[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useIsLargeText() ? '100%' : '50%';
   return (
     <Row wraps gap={0} align="stretch" style={styles.grid}>
       {subjects.map(({ subject, modules, lessonCount }) => (

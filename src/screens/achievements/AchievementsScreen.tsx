@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AchievementCard } from '../../components/achievements/AchievementCard';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { ErrorState } from '../../components/ui/EmptyState';
@@ -13,8 +12,7 @@ import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { radii, spacing } from '../../config/layout';
 import { useListAchievementsQuery, type Achievement } from '../../generated/api';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
@@ -42,7 +40,7 @@ export function AchievementsScreen() {
 
 function AchievementGrid({ achievements }: { achievements: Achievement[] }) {
   const { t } = useTranslation();
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const earned = achievements.filter(({ unlockedAt }) => unlockedAt);
   const ordered = [...earned, ...achievements.filter(({ unlockedAt }) => !unlockedAt)];
   const rows = Array.from({ length: Math.ceil(ordered.length / columnCount) }, (_, index) =>
