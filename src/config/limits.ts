@@ -13,7 +13,7 @@ export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 
-/** Android cannot read an AsyncStorage row above about 2 MB. */
+/** Every save rewrites the whole queue, so one above this size takes no further change. */
 export const MAX_QUEUE_BYTES = 1.5 * 1024 * 1024;
 export const MAX_PUSH_MUTATION_COUNT = 200;
 

@@ -6,6 +6,7 @@ import type { RuntimeServices } from '../services/types';
 import { refreshAccount } from '../store/accountSlice';
 import { setOnline } from '../store/connectionSlice';
 import { openStore, type PersistentStore } from '../store/openStore';
+import { createOverflowStorage } from '../store/overflowStorage';
 import { applySnapshotPage } from '../store/snapshotSlice';
 import type { SyncContext } from '../sync/context';
 import { createSyncEngine, type SyncEngine } from '../sync/engine';
@@ -45,8 +46,9 @@ export async function openRuntime(
     void store.dispatch(refreshAccount());
   });
 
+  const stateStorage = createOverflowStorage(services.keyValueStorage, services.documentFiles);
   const [persistentStore, snapshot] = await Promise.all([
-    openStore(accountId, services.keyValueStorage, { sendRequest }),
+    openStore(accountId, stateStorage, { sendRequest }),
     snapshotStorage.load(accountId),
   ]);
   const { store, flushSlice } = persistentStore;

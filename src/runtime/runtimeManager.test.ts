@@ -4,6 +4,7 @@ import { FakeSyncServer } from '../../dev/fakes/memory/syncServer';
 import { buildTokens, FIXED_USERS } from '../../dev/fakes/memory/users';
 import { buildChildFields, buildRecordFields } from '../../dev/testing/fields';
 import { buildCreation, buildDeletion } from '../domain/changes';
+import { buildChildDeletion } from '../domain/children';
 import { selectTables } from '../store/entitySelectors';
 import { createRuntimeManager } from './runtimeManager';
 
@@ -101,14 +102,44 @@ test('a failed write rejects the save and queues nothing', async () => {
   expect(getQueue()).toEqual([]);
 });
 
-test('a change that takes the queue past 1.5 MB is refused', async () => {
+test('a queue that is past 1.5 MB refuses a further change', async () => {
   services.connectivity.setOnline(false);
-  await saveRecords(140, { body: 'ç'.repeat(5000) });
+  await saveRecords(160, { body: 'ç'.repeat(5000) });
 
-  await expect(saveRecords(20, { body: 'ç'.repeat(5000) })).rejects.toMatchObject({
-    code: 'queue_full',
+  await expect(saveRecords(1)).rejects.toMatchObject({ code: 'queue_full' });
+  expect(getQueue()).toHaveLength(160);
+});
+
+describe('deleting a child with 10,000 records offline', () => {
+  let undo;
+
+  beforeEach(async () => {
+    const childId = api.syncServer.addEntity('children', buildChildFields());
+    const recordIds = Array.from({ length: 10_000 }, () =>
+      api.syncServer.addEntity('records', buildRecordFields(childId)),
+    );
+    await getRuntime().sync.synchronize();
+    services.connectivity.setOnline(false);
+    ({ undo } = await getRuntime().sync.saveUndoableChanges(
+      buildChildDeletion(childId, recordIds),
+    ));
   });
-  expect(getQueue()).toHaveLength(140);
+
+  test('reaches the server after a restart', async () => {
+    await manager.open();
+
+    services.connectivity.setOnline(true);
+    await getRuntime().sync.synchronize();
+
+    expect(api.syncServer.pull(0).deletions).toHaveLength(10_001);
+  });
+
+  test('can be undone', async () => {
+    await undo();
+    await manager.open();
+
+    expect(countRows('records')).toBe(10_000);
+  });
 });
 
 test.each([0, 408, 429, 500, 503])('status %i is retried without a limit', async (status) => {

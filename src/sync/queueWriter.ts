@@ -18,20 +18,21 @@ function measureStoredBytes(mutations: QueuedMutation[]): number {
 
 /**
  * Queues all of `changes` or none, and resolves to their mutation ids once they are on disk.
- * The mutations are held, and the caller releases them.
+ * The mutations are held, and the caller releases them. `changes` may be of any size, but a queue
+ * that is already above `MAX_QUEUE_BYTES` takes no more.
  */
 export async function enqueueChanges(context: SyncContext, changes: Change[]): Promise<string[]> {
   const { store, heldMutationIds } = context;
-  const tables = selectTables(store.getState());
-  const now = new Date().toISOString();
-  const additions = changes.map((change) => createMutation(change, tables, now));
   const previousQueue = store.getState().queue.mutations;
-  const nextQueue = appendMutations(previousQueue, additions);
-  const byteCount = measureStoredBytes(nextQueue);
+  const byteCount = measureStoredBytes(previousQueue);
   if (byteCount > MAX_QUEUE_BYTES) {
     throw new CodedError('queue_full', `Queue of ${byteCount} bytes exceeds ${MAX_QUEUE_BYTES}`);
   }
 
+  const tables = selectTables(store.getState());
+  const now = new Date().toISOString();
+  const additions = changes.map((change) => createMutation(change, tables, now));
+  const nextQueue = appendMutations(previousQueue, additions);
   const ids = additions.map(({ id }) => id);
   ids.forEach((id) => heldMutationIds.add(id));
   store.dispatch(setMutations(nextQueue));
