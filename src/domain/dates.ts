@@ -16,9 +16,18 @@ export function getToday(): string {
   return toDateString(new Date());
 }
 
+/** Days since 1970-01-01, counted in UTC, where every day is equally long. */
+export function convertToDay(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function convertToDate(day: number): string {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** date-fns takes ten times as long. */
 export function shiftDate(date: string, dayCount: number): string {
-  // Parsed and printed in UTC, where every day is equally long. date-fns takes ten times as long.
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return convertToDate(convertToDay(date) + dayCount);
 }
 
 export function getYear(date: string): number {

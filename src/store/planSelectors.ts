@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../domain/arrays';
 import { compareByCreation } from '../domain/entities';
-import { buildEntries, compareLessons, filterByChild, groupEntries } from '../domain/plan/entries';
+import { buildEntries, compareLessons, filterByChild } from '../domain/plan/entries';
 import { summarizeLesson, type UnitProgress } from '../domain/plan/units';
 import type { PlanIndex } from '../domain/plan/views';
 import { selectActiveChildren, selectTables } from './entitySelectors';
@@ -49,7 +50,7 @@ export const selectPlanIndex = createSelector(
   (entries, childId, periods): PlanIndex => ({
     childId,
     periods,
-    entriesByDate: groupEntries(filterByChild(entries, childId), ({ item }) => item.dueDate),
+    entriesByDate: groupBy(filterByChild(entries, childId), ({ item }) => item.dueDate),
   }),
 );
 
@@ -62,7 +63,7 @@ export const selectHasUnits = createSelector(
 export const selectUnits = createSelector(
   [selectUnitTable, selectLessonTable, selectPlanEntries],
   (units, lessons, entries) => {
-    const entriesByLesson = groupEntries(entries, ({ lesson }) => lesson.id);
+    const entriesByLesson = groupBy(entries, ({ lesson }) => lesson.id);
     const progressByUnit = new Map<string, UnitProgress>();
     for (const unit of Object.values(units).sort(compareByCreation)) {
       progressByUnit.set(unit.id, { unit, lessons: [] });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleValue } from '../../domain/arrays';
 import type { Child } from '../../generated/api';
 import { Chip, ChipRow } from '../ui/Chip';
 import { FieldError } from '../ui/Field';
@@ -34,9 +35,7 @@ export function ChildSelector(props: ChildSelectorProps) {
   }
 
   function toggleChild(childId: string) {
-    if (!allowsMultiple) onChange([childId]);
-    else if (selectedIds.includes(childId)) onChange(selectedIds.filter((id) => id !== childId));
-    else onChange([...selectedIds, childId]);
+    onChange(allowsMultiple ? toggleValue(selectedIds, childId) : [childId]);
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { radii } from '../../config/layout';
 import type { PlanDay } from '../../domain/plan/views';
-import { useDayLabel } from '../../hooks/plan/useEntryLabels';
+import { useDayLabel } from '../../hooks/plan/useDayLabel';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { Touchable } from '../ui/Touchable';

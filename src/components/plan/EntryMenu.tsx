@@ -2,16 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DATE, MIN_DATE } from '../../config/limits';
-import { buildDeletion } from '../../domain/changes';
-import { isPending, type PlanEntry } from '../../domain/plan/entries';
-import { findLaterRepeats } from '../../domain/plan/scheduling';
+import type { PlanEntry } from '../../domain/plan/entries';
+import { useDeleteEntry } from '../../hooks/plan/useDeleteEntry';
 import { useMoveEntries } from '../../hooks/plan/usePlanActions';
-import { useAction } from '../../hooks/useAction';
-import { useRuntime, useServices } from '../../hooks/useRuntime';
-import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
-import { selectPlanEntries } from '../../store/planSelectors';
+import { useServices } from '../../hooks/useRuntime';
 import { ActionSheet } from '../ui/ActionSheet';
-import { useDialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 
 /** Everything that can be done to an item without a drag. */
@@ -75,38 +70,4 @@ export function EntryMenu({ entry }: { entry: PlanEntry }) {
       />
     </>
   );
-}
-
-function useDeleteEntry() {
-  const { t } = useTranslation();
-  const { store } = useRuntime();
-  const dialog = useDialog();
-  const saveWithUndo = useSaveWithUndo();
-
-  const [deleteEntry] = useAction(async (entry: PlanEntry, title: string) => {
-    const repeats = findLaterRepeats(selectPlanEntries(store.getState()), entry);
-    const entries = await dialog.choose(
-      {
-        title: t('plan.item.delete.title'),
-        message: t(`plan.item.delete.${isPending(entry) ? 'message' : 'doneMessage'}`, { title }),
-        isDestructive: true,
-      },
-      repeats.length === 0
-        ? [{ value: [entry], label: t('common.delete'), variant: 'danger' }]
-        : [
-            { value: [entry], label: t('plan.item.delete.single'), variant: 'danger' },
-            {
-              value: [entry, ...repeats],
-              label: t('plan.item.delete.series', { count: repeats.length }),
-              variant: 'secondaryDanger',
-            },
-          ],
-    );
-    if (entries === null) return;
-    await saveWithUndo(
-      entries.map(({ item }) => buildDeletion('planItems', item.id)),
-      t('plan.item.deleted', { count: entries.length }),
-    );
-  });
-  return deleteEntry;
 }

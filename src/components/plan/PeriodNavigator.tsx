@@ -8,14 +8,14 @@ import { Text } from '../ui/Text';
 interface PeriodNavigatorProps {
   period: 'week' | 'month';
   title: string;
-  holdsToday: boolean;
+  includesToday: boolean;
   /** Returns the date that is `offset` periods from the selected one. */
   getAdjacentDate: (offset: 1 | -1) => string;
   onSelectDate: (date: string) => void;
 }
 
 export function PeriodNavigator(props: PeriodNavigatorProps) {
-  const { period, title, holdsToday, getAdjacentDate, onSelectDate } = props;
+  const { period, title, includesToday, getAdjacentDate, onSelectDate } = props;
   const { t } = useTranslation();
   const today = useToday();
   return (
@@ -36,7 +36,7 @@ export function PeriodNavigator(props: PeriodNavigatorProps) {
       >
         {title}
       </Text>
-      {!holdsToday && (
+      {!includesToday && (
         <IconButton
           isPlain
           color="primary"

@@ -2,26 +2,23 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../config/layout';
 import type { PlanEntry } from '../../domain/plan/entries';
-import { buildDay, listOverdueEntries, type PlanDay } from '../../domain/plan/views';
+import { buildDay, listOverdueEntries } from '../../domain/plan/views';
 import { useRescheduleActions } from '../../hooks/plan/useRescheduleActions';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectPlanIndex } from '../../store/planSelectors';
 import { ActionSheet } from '../ui/ActionSheet';
 import { EmptyState } from '../ui/EmptyState';
-import { HeroCard } from '../ui/HeroCard';
 import { List } from '../ui/List';
-import { ProgressBar } from '../ui/ProgressBar';
 import { SectionLabel } from '../ui/SectionLabel';
-import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
-import { AddItemButton } from './AddButton';
+import { AddItemButton } from './AddItemButton';
 import { PlanChildFilter } from './ChildFilter';
 import { DayHeader } from './DayHeader';
 import { EntryRow } from './EntryRow';
 import { PlanIllustration } from './PlanIllustration';
+import { TodayCard } from './TodayCard';
 
 type TodayRow = 'overdueHeader' | 'pendingHeader' | PlanEntry;
 
@@ -70,33 +67,6 @@ export function TodayView() {
       onRefresh={sync.synchronize}
       bottomPadding={spacing.gutter}
     />
-  );
-}
-
-function TodayCard({ day }: { day: PlanDay }) {
-  const { t } = useTranslation();
-  const { format } = useDateFormatter();
-  const total = day.entries.length;
-  const count = day.pendingEntries.length;
-  const progressLabel = t('plan.doneCount', { done: total - count, total });
-  const idleTitle = t(day.isDayOff ? 'plan.dayOff' : 'plan.today.unplanned');
-  return (
-    <HeroCard watermark="sunny">
-      <Text variant="section" color="onBrandSecondary">
-        {format(day.date, 'weekdayDayMonth')}
-      </Text>
-      <Text role="heading" variant="heading" weight="bold" color="onBrand">
-        {total > 0 ? t('plan.today.remaining', { count }) : idleTitle}
-      </Text>
-      {total > 0 && (
-        <>
-          <ProgressBar tone="onBrand" label={progressLabel} value={total - count} total={total} />
-          <Text variant="metadata" color="onBrandSecondary">
-            {progressLabel}
-          </Text>
-        </>
-      )}
-    </HeroCard>
   );
 }
 

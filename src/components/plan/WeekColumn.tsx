@@ -9,7 +9,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Tag } from '../ui/Tag';
-import { AddItemButton } from './AddButton';
+import { AddItemButton } from './AddItemButton';
 import { DropHighlight, type DropTargetProps } from './DropHighlight';
 import { WeekCard } from './WeekCard';
 
@@ -40,7 +40,7 @@ export function WeekColumn(props: WeekColumnProps) {
           {day.entries.map((entry) => (
             <GestureDetector key={entry.item.id} gesture={createGesture(entry.item.id)}>
               <View collapsable={false} style={styles.slot}>
-                <View style={entry.item.id === draggedItemId && styles.lifted}>
+                <View style={entry.item.id === draggedItemId && styles.hidden}>
                   <WeekCard entry={entry} />
                 </View>
               </View>
@@ -59,5 +59,5 @@ const useStyles = createStyles((colors) => ({
   body: { flex: 1 },
   cards: { gap: spacing.smallGap, paddingBottom: spacing.gutter },
   slot: { borderRadius: radii.button, backgroundColor: colors.track },
-  lifted: { opacity: 0 },
+  hidden: { opacity: 0 },
 }));

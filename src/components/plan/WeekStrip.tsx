@@ -36,7 +36,7 @@ export function WeekStrip({ days, stripRef, dropIndex, ...selection }: WeekStrip
       <PeriodNavigator
         period="week"
         title={formatWeek()}
-        holdsToday={isWithinRange(today, week)}
+        includesToday={isWithinRange(today, week)}
         getAdjacentDate={(offset) => {
           const adjacentWeek = getWeekRange(shiftDate(selectedDate, 7 * offset));
           return isWithinRange(today, adjacentWeek) ? today : adjacentWeek.startDate;

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { RecordDraft, RecordFormValues, ValidRecordValues } from '../../domain/records/form';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectAllChildren } from '../../store/entitySelectors';
+import { selectAllChildren, selectHasSnapshot } from '../../store/entitySelectors';
 import { ChildSelector } from '../children/ChildSelector';
 
 interface RecordChildFieldProps {
@@ -24,7 +24,7 @@ export function RecordChildField({ control, original }: RecordChildFieldProps) {
     [children, storedChildId],
   );
 
-  const hasSnapshot = useAppSelector((state) => state.snapshot.syncEpoch !== null);
+  const hasSnapshot = useAppSelector(selectHasSnapshot);
   useEffect(() => {
     const availableIds = childIds.filter((id) => options.some((child) => child.id === id));
     if (hasSnapshot && availableIds.length < childIds.length) onChange(availableIds);

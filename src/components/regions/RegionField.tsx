@@ -1,21 +1,11 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RegionChoice } from '../../domain/regions';
-import { useSearchRegionsQuery } from '../../generated/api';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ButtonField } from '../ui/ButtonField';
-import { ErrorState } from '../ui/EmptyState';
-import { ListRow, RowGroup } from '../ui/ListRow';
-import { SearchField } from '../ui/SearchField';
-import { Sheet, type SheetProps } from '../ui/Sheet';
-import { SkeletonList } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 import type { ControlProps } from '../ui/TextField';
-
-type FoundRegion = Required<RegionChoice>;
+import { RegionSheet, type FoundRegion } from './RegionSheet';
 
 /** A municipality search, whose value is a `RegionChoice` or null. */
 export function RegionField<Values extends FieldValues, Output>(
@@ -48,61 +38,4 @@ export function RegionField<Values extends FieldValues, Output>(
   );
 }
 
-interface RegionSheetProps extends Omit<SheetProps, 'title'> {
-  onSelect: (region: FoundRegion) => void;
-}
-
-export function RegionSheet({ isOpen, onSelect, onClose }: RegionSheetProps) {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
-
-  function selectRegion(region: FoundRegion) {
-    onClose();
-    onSelect(region);
-  }
-
-  return (
-    <Sheet isOpen={isOpen} title={t('regions.label')} onClose={onClose}>
-      <SearchField label={t('regions.search')} value={text} onChange={setText} autoFocus />
-      <View style={styles.results}>
-        <RegionResults query={query} onSelect={selectRegion} />
-      </View>
-    </Sheet>
-  );
-}
-
-function RegionResults({
-  query,
-  onSelect,
-}: { query: string } & Pick<RegionSheetProps, 'onSelect'>) {
-  const { t } = useTranslation();
-  const { data, error, refetch } = useSearchRegionsQuery(query ? { query } : skipToken);
-
-  if (query && error) return <ErrorState error={error} onRetry={refetch} />;
-  if (query && !data) return <SkeletonList count={3} />;
-  if (!query || !data?.items.length) {
-    return (
-      <Text color="secondaryText" isCentered>
-        {query ? t('regions.noMatch', { query }) : t('regions.prompt')}
-      </Text>
-    );
-  }
-  return (
-    <RowGroup>
-      {data.items.map(({ id, name, state, geo }) => {
-        const label = `${name}, ${state}`;
-        return (
-          <ListRow
-            key={id}
-            title={label}
-            icon="location"
-            onPress={() => onSelect({ id, label, geo })}
-          />
-        );
-      })}
-    </RowGroup>
-  );
-}
-
-const styles = StyleSheet.create({ results: { minHeight: 320 } });
+export { RegionSheet };

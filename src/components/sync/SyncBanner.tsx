@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector, useIsOnline } from '../../hooks/useStore';
 import { selectFailedMutations, selectUnsentChangeCount } from '../../store/queueSelectors';
 import { Banner, OfflineBanner } from '../ui/Banner';
 import { Toolbar } from '../ui/Screen';
@@ -10,7 +10,7 @@ import { TextLink } from '../ui/TextLink';
 export function SyncBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const hasSyncError = useAppSelector((state) => state.connection.syncErrorCode !== null);
   const failedCount = useAppSelector((state) => selectFailedMutations(state).length);
   const pendingCount = useAppSelector(selectUnsentChangeCount) - failedCount;

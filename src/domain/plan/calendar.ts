@@ -1,10 +1,8 @@
 /** School-day arithmetic. Its loops count days since the epoch, and format only the result. */
 import { MAX_DATE } from '../../config/limits';
-import type { DateRange } from '../dates';
+import { convertToDate, convertToDay, type DateRange } from '../dates';
 import type { Fields } from '../entities';
 import { CodedError } from '../failures';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** ISO weekdays: Monday is 1. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -16,14 +14,6 @@ export type DaysOff = Fields<'nonSchoolPeriods'>;
 export interface Calendar {
   weekdays: number[];
   daysOff: { firstDay: number; lastDay: number }[];
-}
-
-export function convertToDay(date: string): number {
-  return Date.parse(date) / DAY_MS;
-}
-
-export function convertToDate(day: number): string {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function getWeekday(date: string): number {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { buildCreation, type Change } from '../changes';
+import { convertToDay } from '../dates';
 import type { Fields } from '../entities';
-import { convertToDay } from './calendar';
 import { compareEntries, isPending, type PlanEntry } from './entries';
 
 const MAX_LINK_CANDIDATE_COUNT = 30;

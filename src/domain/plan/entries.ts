@@ -58,20 +58,6 @@ export function filterByChild(entries: PlanEntry[], childId: string | null): Pla
   return childId === null ? entries : entries.filter(({ item }) => item.childId === childId);
 }
 
-export function groupEntries(
-  entries: PlanEntry[],
-  getKey: (entry: PlanEntry) => string,
-): Map<string, PlanEntry[]> {
-  const groups = new Map<string, PlanEntry[]>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
-  }
-  return groups;
-}
-
 export function compareLessons(first: Lesson, second: Lesson): number {
   return first.order - second.order || compareByCreation(first, second);
 }

@@ -1,5 +1,6 @@
 /** Rules that move pending items. Each returns the moves, for a preview and then one save. */
 import { z } from 'zod';
+import { groupBy } from '../arrays';
 import { buildUpdate, type Change } from '../changes';
 import { dateRangeSchema } from '../dateRanges';
 import { isWithinRange, shiftDate } from '../dates';
@@ -10,7 +11,7 @@ import {
   type Calendar,
   type DaysOff,
 } from './calendar';
-import { filterByChild, groupEntries, isPending, type PlanEntry } from './entries';
+import { filterByChild, isPending, type PlanEntry } from './entries';
 
 export const MAX_POSTPONE_DAY_COUNT = 60;
 
@@ -41,17 +42,13 @@ function mapDates(
   periods: DaysOff[],
   createMapping: (calendar: Calendar) => (date: string) => string,
 ): Move[] {
-  return [...groupEntries(entries, ({ item }) => item.childId)].flatMap(
-    ([childId, childEntries]) => {
-      const mapDate = createMapping(buildCalendar(periods, childId));
-      return [...groupEntries(childEntries, ({ item }) => item.dueDate)].flatMap(
-        ([date, dayEntries]) => {
-          const dueDate = mapDate(date);
-          return dueDate === date ? [] : dayEntries.map((entry) => ({ entry, dueDate }));
-        },
-      );
-    },
-  );
+  return [...groupBy(entries, ({ item }) => item.childId)].flatMap(([childId, childEntries]) => {
+    const mapDate = createMapping(buildCalendar(periods, childId));
+    return [...groupBy(childEntries, ({ item }) => item.dueDate)].flatMap(([date, dayEntries]) => {
+      const dueDate = mapDate(date);
+      return dueDate === date ? [] : dayEntries.map((entry) => ({ entry, dueDate }));
+    });
+  });
 }
 
 export function postponeEntries(

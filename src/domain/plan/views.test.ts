@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { buildPlanEntries, buildPlanTables } from '../../../dev/testing/plan';
+import { groupBy } from '../arrays';
 import { getWeekday } from './calendar';
 import { calculateEdgeVelocity, findDropIndex } from './dragGeometry';
-import { buildEntries, groupEntries } from './entries';
+import { buildEntries } from './entries';
 import { buildDay, buildMonth, buildWeek, listOverdueEntries } from './views';
 
 const TODAY = '2027-03-10';
 
 function buildIndex(entries) {
-  const entriesByDate = groupEntries(entries, ({ item }) => item.dueDate);
+  const entriesByDate = groupBy(entries, ({ item }) => item.dueDate);
   return { childId: null, periods: [], entriesByDate };
 }
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays';
 import { compareByCreation, type StoredRecord } from '../entities';
 
 /** A date, which is a section header, or a record. */
@@ -5,12 +6,7 @@ export type RecordListRow = string | StoredRecord;
 
 /** Newest first. Sorts within each day, which keeps the cost linear in the number of records. */
 export function sortRecords(records: StoredRecord[]): StoredRecord[] {
-  const recordsByDate = new Map<string, StoredRecord[]>();
-  for (const record of records) {
-    const dayRecords = recordsByDate.get(record.date);
-    if (dayRecords) dayRecords.push(record);
-    else recordsByDate.set(record.date, [record]);
-  }
+  const recordsByDate = groupBy(records, ({ date }) => date);
   return [...recordsByDate.keys()]
     .sort()
     .flatMap((date) => recordsByDate.get(date)?.sort(compareByCreation) ?? [])

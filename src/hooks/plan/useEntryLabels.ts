@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '../../domain/dates';
 import { getEntryStatus, type PlanEntry } from '../../domain/plan/entries';
-import type { PlanDay } from '../../domain/plan/views';
 import { useDateFormatter } from '../useDateFormatter';
 import { useToday } from '../useToday';
 
@@ -24,21 +23,5 @@ export function useEntryLabels(entry: PlanEntry) {
     stepLabel,
     overdueLabel: status === 'overdue' ? describeDueDate() : null,
     accessibleLabel: parts.join(', '),
-  };
-}
-
-/** Returns the function that words a calendar cell for a screen reader. */
-export function useDayLabel() {
-  const { t } = useTranslation();
-  const { format } = useDateFormatter();
-
-  return function describeDay(day: PlanDay): string {
-    const parts = [
-      format(day.date, 'weekdayDayMonth'),
-      t('plan.itemCount', { count: day.entries.length }),
-      day.status !== null && day.status !== 'pending' && t(`plan.statuses.${day.status}`),
-      day.isDayOff && t('plan.dayOff'),
-    ];
-    return parts.filter(Boolean).join(', ');
   };
 }

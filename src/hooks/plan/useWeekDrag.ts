@@ -28,7 +28,7 @@ interface Drag {
   /** The week's top left corner in the window. */
   origin: Point;
   /** Where the finger holds the card, from the card's top left corner. */
-  grip: Point;
+  pointerOffset: Point;
 }
 
 export type WeekDrag = ReturnType<typeof useWeekDrag>;
@@ -73,10 +73,10 @@ export function useWeekDrag(
     const current = drag.get();
     if (!current) return { opacity: 0 };
     const { x, y } = pointer.get();
-    const translateY = Math.max(y - current.grip.y, getStripBottom(current.geometry));
+    const translateY = Math.max(y - current.pointerOffset.y, getStripBottom(current.geometry));
     return {
       opacity: 1,
-      transform: [{ translateX: x - current.grip.x }, { translateY }, { rotate: '3deg' }],
+      transform: [{ translateX: x - current.pointerOffset.x }, { translateY }, { rotate: '3deg' }],
     };
   });
 
@@ -100,7 +100,7 @@ export function useWeekDrag(
           columnPitch,
         };
         pointer.set({ x: absoluteX - week.pageX, y: absoluteY - week.pageY });
-        drag.set({ geometry, origin: { x: week.pageX, y: week.pageY }, grip: { x, y } });
+        drag.set({ geometry, origin: { x: week.pageX, y: week.pageY }, pointerOffset: { x, y } });
         scheduleOnRN(setDraggedItemId, itemId);
       })
       .onUpdate(({ absoluteX, absoluteY }) => {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as createId } from 'uuid';
 import { useToast } from '../../components/ui/Toast';
 import { getToday } from '../../domain/dates';
@@ -10,6 +10,7 @@ import {
   recordFormSchema,
   type RecordDraft,
   type RecordFormValues,
+  type ValidRecordValues,
 } from '../../domain/records/form';
 import type { RecordEditorParams } from '../../navigation/areas/records';
 import { selectAccountPhase } from '../../store/accountPhase';
@@ -17,6 +18,8 @@ import { setRecordDraft } from '../../store/draftsSlice';
 import { selectActiveChildren, selectTables } from '../../store/entitySelectors';
 import type { RootState } from '../../store/rootReducer';
 import { useRuntime, useServices } from '../useRuntime';
+
+export type RecordForm = UseFormReturn<RecordFormValues, unknown, ValidRecordValues>;
 
 /** Redux freezes what it stores, and the form goes on mutating its own values. */
 function copyValues(values: RecordFormValues): RecordFormValues {

@@ -163,6 +163,7 @@ export const plan = {
   schedule: {
     title: 'Schedule unit',
     confirm: 'Add to the plan',
+    pace: 'Pace',
     paces: { lesson: 'A lesson a day', step: 'A step a day' },
     includePlanned: 'Include lessons that are already scheduled',
     allPlanned: 'No lesson is left to schedule',

@@ -170,6 +170,7 @@ export const plan: typeof english.plan = {
   schedule: {
     title: 'Agendar unidade',
     confirm: 'Adicionar ao planejamento',
+    pace: 'Ritmo',
     paces: { lesson: 'Uma lição por dia', step: 'Um passo por dia' },
     includePlanned: 'Incluir as lições já agendadas',
     allPlanned: 'Não há mais lições por agendar',

@@ -1,5 +1,4 @@
 import type { Postponement } from '../../domain/plan/rescheduling';
-import { PdfExportScreen } from '../../screens/pdfExport/PdfExportScreen';
 import { DaysOffScreen } from '../../screens/plan/DaysOffScreen';
 import { NewLessonsScreen } from '../../screens/plan/NewLessonsScreen';
 import { PlanItemEditorScreen } from '../../screens/plan/PlanItemEditorScreen';
@@ -31,14 +30,12 @@ export type PlanParamList = {
   PlanItemEditor: PlanItemEditorParams;
   Postpone: Postponement;
   DaysOff: { date: string };
-  PdfExport: undefined;
 };
 
 export const planScreens = (
   <>
     <Stack.Screen name="Units" component={UnitsScreen} />
     <Stack.Screen name="Unit" component={UnitScreen} />
-    <Stack.Screen name="PdfExport" component={PdfExportScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen name="UnitEditor" component={UnitEditorScreen} />
       <Stack.Screen name="NewLessons" component={NewLessonsScreen} />

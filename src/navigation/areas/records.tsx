@@ -1,6 +1,7 @@
 import type { RecordFormValues } from '../../domain/records/form';
 import { ChildEditorScreen } from '../../screens/children/ChildEditorScreen';
 import { ChildrenScreen } from '../../screens/children/ChildrenScreen';
+import { PdfExportScreen } from '../../screens/pdfExport/PdfExportScreen';
 import { RecordDetailScreen } from '../../screens/records/RecordDetailScreen';
 import { RecordEditorScreen } from '../../screens/records/RecordEditorScreen';
 import { FailedChangesScreen } from '../../screens/sync/FailedChangesScreen';
@@ -20,6 +21,7 @@ export type RecordsParamList = {
   ChildEditor: { childId?: string };
   RecordDetail: { recordId: string };
   RecordEditor: RecordEditorParams;
+  PdfExport: undefined;
   FailedChanges: undefined;
 };
 
@@ -29,6 +31,7 @@ export const recordScreens = (
     <Stack.Screen name="ChildEditor" component={ChildEditorScreen} options={EDITOR_OPTIONS} />
     <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     <Stack.Screen name="RecordEditor" component={RecordEditorScreen} options={EDITOR_OPTIONS} />
+    <Stack.Screen name="PdfExport" component={PdfExportScreen} />
     <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
   </>
 );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProfileFields, useProfileForm } from '../../components/auth/ProfileFields';
+import { ProfileFields } from '../../components/auth/ProfileFields';
 import { ChildFields } from '../../components/children/ChildFields';
 import { ChildrenIllustration } from '../../components/children/ChildrenIllustration';
 import { RecordsIllustration } from '../../components/records/RecordsIllustration';
@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ScrollScreen, Toolbar } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useProfileForm } from '../../hooks/auth/useProfileForm';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useAccount, useAppDispatch } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { EMAIL_INPUT_PROPS } from '../../components/auth/emailInputProps';
+import { EmailField } from '../../components/auth/EmailField';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { TextField } from '../../components/ui/TextField';
 import { passwordResetSchema } from '../../domain/credentials';
 import { useRequestPasswordResetMutation } from '../../generated/api';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -34,11 +33,9 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
     <AuthLayout title={t('auth.reset.title')} onBack={navigation.goBack}>
       <OfflineBanner message={t('auth.offline')} />
       <Text color="secondaryText">{t('auth.reset.message')}</Text>
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={() => submit()}
       />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { EMAIL_INPUT_PROPS } from '../../components/auth/emailInputProps';
+import { EmailField } from '../../components/auth/EmailField';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/Field';
@@ -36,11 +36,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       {runtimeState.status === 'open' && runtimeState.didSessionExpire && (
         <Banner tone="primary" icon="key-outline" message={t('auth.signIn.sessionExpired')} />
       )}
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

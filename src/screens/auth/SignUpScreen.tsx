@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { EMAIL_INPUT_PROPS } from '../../components/auth/emailInputProps';
+import { EmailField } from '../../components/auth/EmailField';
 import { LegalLinks } from '../../components/auth/LegalLinks';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -29,12 +29,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   return (
     <AuthLayout title={t('auth.signUp.title')} onBack={navigation.goBack}>
       <OfflineBanner message={t('auth.offline')} />
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
         hint={t('auth.signUp.emailHint')}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LessonTitlesField } from '../../components/plan/fields';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { LessonTitlesField } from '../../components/plan/fields/LessonTitlesField';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
@@ -35,7 +35,7 @@ export function NewLessonsScreen({ route }: ScreenProps<'NewLessons'>) {
     form.formState.isDirty,
   );
 
-  if (!lessons) return <MissingEntityScreen title={t('plan.lessons.add')} />;
+  if (!lessons) return <NotFoundScreen title={t('plan.lessons.add')} />;
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={t('plan.lessons.add')} />}

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChildField, StepField, SubjectField, WeekdayField } from '../../components/plan/fields';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
-import { SeriesSummary } from '../../components/plan/previews';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { ChildField } from '../../components/plan/fields/ChildField';
+import { StepField } from '../../components/plan/fields/StepField';
+import { WeekdayField } from '../../components/plan/fields/WeekdayField';
+import { SeriesSummary } from '../../components/plan/SeriesSummary';
+import { SubjectField } from '../../components/records/SubjectField';
 import { SUBJECT_ICONS } from '../../components/subjects';
 import { Button } from '../../components/ui/Button';
 import { CheckboxField } from '../../components/ui/CheckboxField';
@@ -61,7 +64,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
   );
 
   const title = t(itemId ? 'plan.item.edit' : 'plan.item.new');
-  if (itemId && !planItems[itemId]) return <MissingEntityScreen title={title} />;
+  if (itemId && !planItems[itemId]) return <NotFoundScreen title={title} />;
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={title} />}
@@ -119,7 +122,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
           returnKeyType="done"
         />
       )}
-      <StepField control={control} name="step" />
+      <StepField control={control} name="step" label={t('plan.form.step')} />
       <DateField control={control} name="dueDate" label={t('records.form.date')} />
       <CheckboxField control={control} name="repeats" label={t('plan.item.repeat')} />
       {repeats && (

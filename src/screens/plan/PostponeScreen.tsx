@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DayCountField } from '../../components/plan/DayCountField';
-import { ChildScopeField } from '../../components/plan/fields';
-import { MovePreview } from '../../components/plan/previews';
+import { ChildScopeField } from '../../components/plan/fields/ChildScopeField';
+import { DayCountField } from '../../components/plan/fields/DayCountField';
+import { MovePreview } from '../../components/plan/MovePreview';
 import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
 import { FieldError } from '../../components/ui/Field';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
@@ -19,7 +19,7 @@ import { selectTables } from '../../store/entitySelectors';
 export function RenameLessonScreen({ route }: ScreenProps<'RenameLesson'>) {
   const { t } = useTranslation();
   const lesson = useAppSelector((state) => selectTables(state).lessons[route.params.lessonId]);
-  if (!lesson) return <MissingEntityScreen title={t('plan.lessons.rename')} />;
+  if (!lesson) return <NotFoundScreen title={t('plan.lessons.rename')} />;
   return <RenameForm lesson={lesson} />;
 }
 

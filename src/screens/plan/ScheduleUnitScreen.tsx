@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StepField, WeekdayField } from '../../components/plan/fields';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
-import { SchedulePreview } from '../../components/plan/previews';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { ChoiceField } from '../../components/plan/fields/ChoiceField';
+import { StepField } from '../../components/plan/fields/StepField';
+import { WeekdayField } from '../../components/plan/fields/WeekdayField';
+import { SchedulePreview } from '../../components/plan/SchedulePreview';
 import { UnitSummary } from '../../components/plan/UnitSummary';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -12,7 +14,6 @@ import { DateField } from '../../components/ui/DateField';
 import { FieldError } from '../../components/ui/Field';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import {
   buildItemCreations,
   scheduleFormSchema,
@@ -34,7 +35,7 @@ const PACES = ['lesson', 'step'] as const;
 export function ScheduleUnitScreen({ route }: ScreenProps<'ScheduleUnit'>) {
   const { t } = useTranslation();
   const progress = useAppSelector((state) => selectUnit(state, route.params.unitId));
-  if (!progress) return <MissingEntityScreen title={t('plan.schedule.title')} />;
+  if (!progress) return <NotFoundScreen title={t('plan.schedule.title')} />;
   return <ScheduleForm progress={progress} />;
 }
 
@@ -84,18 +85,13 @@ function ScheduleForm({ progress }: { progress: UnitProgress }) {
       <Card>
         <UnitSummary progress={progress} />
       </Card>
-      <StepField control={control} name="steps" />
+      <StepField control={control} name="steps" label={t('plan.form.steps')} />
       {stepCount > 1 && (
-        <Controller
+        <ChoiceField
           control={control}
           name="pace"
-          render={({ field }) => (
-            <SegmentedControl
-              segments={PACES.map((value) => ({ value, label: t(`plan.schedule.paces.${value}`) }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('plan.schedule.pace')}
+          options={PACES.map((value) => ({ value, label: t(`plan.schedule.paces.${value}`) }))}
         />
       )}
       <WeekdayField control={control} name="weekdays" />

@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChildField, LessonTitlesField, SubjectField } from '../../components/plan/fields';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
+import { ChildField } from '../../components/plan/fields/ChildField';
+import { LessonTitlesField } from '../../components/plan/fields/LessonTitlesField';
+import { SubjectField } from '../../components/records/SubjectField';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
@@ -54,7 +56,7 @@ export function UnitEditorScreen({ navigation, route }: ScreenProps<'UnitEditor'
   );
 
   const title = t(unitId ? 'plan.units.edit' : 'plan.units.new');
-  if (unitId && !unit) return <MissingEntityScreen title={title} />;
+  if (unitId && !unit) return <NotFoundScreen title={title} />;
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={title} />}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { LessonRow } from '../../components/plan/LessonRow';
-import { MissingEntityScreen } from '../../components/plan/MissingEntityScreen';
 import { PlanIllustration } from '../../components/plan/PlanIllustration';
 import { UnitMenu } from '../../components/plan/UnitMenu';
 import { UnitSummary } from '../../components/plan/UnitSummary';
@@ -21,7 +21,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>) {
   const { unitId } = route.params;
   const { t } = useTranslation();
   const progress = useAppSelector((state) => selectUnit(state, unitId));
-  if (!progress) return <MissingEntityScreen title={t('plan.form.unit')} />;
+  if (!progress) return <NotFoundScreen title={t('plan.form.unit')} />;
 
   const lessons = progress.lessons.map(({ lesson }) => lesson);
   const addLessons = {

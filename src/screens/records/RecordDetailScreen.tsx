@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChildAvatar } from '../../components/children/ChildAvatar';
 import { ShareRecordButton } from '../../components/community/ShareRecordButton';
 import { ExpandablePhoto } from '../../components/photos/Photo';
-import { CompletionBanner } from '../../components/plan/PlanLinkField';
+import { CompletionBanner } from '../../components/plan/CompletionBanner';
 import { SubjectTag } from '../../components/subjects';
 import { FailedChangeCard } from '../../components/sync/FailedChangeCard';
 import { SyncStatusTag } from '../../components/sync/SyncStatusTag';

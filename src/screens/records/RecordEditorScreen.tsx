@@ -2,16 +2,16 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DraftWithAssistantLink } from '../../components/assistant/DraftWithAssistantLink';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { CompletionDateChips, PlanLinkField } from '../../components/plan/PlanLinkField';
+import { CompletionDateChips } from '../../components/plan/CompletionDateChips';
+import { PlanLinkField } from '../../components/plan/PlanLinkField';
 import { RecordChildField } from '../../components/records/RecordChildField';
-import { useSubjectOptions } from '../../components/subjects';
+import { SubjectField } from '../../components/records/SubjectField';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
-import { SelectField } from '../../components/ui/SelectField';
 import { TextField } from '../../components/ui/TextField';
 import { useToast } from '../../components/ui/Toast';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../config/limits';
@@ -26,7 +26,6 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
   const { t } = useTranslation();
   const toast = useToast();
   const { flushSlice } = useRuntime();
-  const subjectOptions = useSubjectOptions();
   const saveRecord = useSaveRecord();
   const { draft, form, storeDraft } = useRecordDraft(route.params);
   const { control } = form;
@@ -55,12 +54,7 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
       <RecordChildField control={control} original={draft.original} />
       <FieldRow>
         <DateField control={control} name="date" label={t('records.form.date')} />
-        <SelectField
-          control={control}
-          name="subject"
-          label={t('records.form.subject')}
-          options={subjectOptions}
-        />
+        <SubjectField control={control} name="subject" />
       </FieldRow>
       <CompletionDateChips form={form} />
       <TextField

@@ -1,10 +1,10 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_POSTPONE_DAY_COUNT, type Postponement } from '../../domain/plan/rescheduling';
-import { Field, useFieldBoxStyles } from '../ui/Field';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { MAX_POSTPONE_DAY_COUNT, type Postponement } from '../../../domain/plan/rescheduling';
+import { Field, useFieldBoxStyles } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
 
 export function DayCountField({ control }: { control: Control<Postponement> }) {
   const { t } = useTranslation();

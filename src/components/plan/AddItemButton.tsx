@@ -7,35 +7,23 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface AddButtonProps {
-  label: string;
-  accessibleLabel?: string;
-  onPress: () => void;
-}
-
-/** The dashed button at the end of a list. */
-export function AddButton({ label, accessibleLabel = label, onPress }: AddButtonProps) {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={accessibleLabel} onPress={onPress} style={styles.button}>
-      <Icon name="add" size={18} color="primary" />
-      <Text variant="control" color="primary">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
+/** The dashed button at the end of a day. */
 export function AddItemButton({ date }: { date: string }) {
   const { t } = useTranslation();
   const { format } = useDateFormatter();
   const navigation = useNavigation();
+  const styles = useStyles();
   return (
-    <AddButton
-      label={t('plan.add')}
-      accessibleLabel={t('plan.addTo', { date: format(date, 'weekdayDayMonth') })}
+    <Touchable
+      aria-label={t('plan.addTo', { date: format(date, 'weekdayDayMonth') })}
       onPress={() => navigation.navigate('PlanItemEditor', { dueDate: date })}
-    />
+      style={styles.button}
+    >
+      <Icon name="add" size={18} color="primary" />
+      <Text variant="control" color="primary">
+        {t('plan.add')}
+      </Text>
+    </Touchable>
   );
 }
 
