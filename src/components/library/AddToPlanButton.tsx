@@ -5,7 +5,8 @@ import { buildUnitChanges, type UnitSource } from '../../domain/library/planning
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectActiveChildren, selectTables } from '../../store/entitySelectors';
+import { selectActiveChildren } from '../../store/entitySelectors';
+import { selectUnits } from '../../store/planSelectors';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { Button, type ButtonProps } from '../ui/Button';
 import { ListRow, RowGroup } from '../ui/ListRow';
@@ -30,7 +31,7 @@ export function AddToPlanButton({ source, ...buttonProps }: AddToPlanButtonProps
 
   const [addUnit, isAdding] = useAction(async (childId: string) => {
     if (isChoosingChild) await closeSheet();
-    const { unitId, changes } = buildUnitChanges(selectTables(store.getState()), childId, source);
+    const { unitId, changes } = buildUnitChanges(selectUnits(store.getState()), childId, source);
     if (changes.length > 0) await sync.saveChanges(changes);
     navigation.navigate('ScheduleUnit', { unitId });
   });

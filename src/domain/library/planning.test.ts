@@ -6,16 +6,15 @@ const SOURCE = {
   subject: 'science',
   lessons: [buildLibraryItem('Roots'), buildLibraryItem('Seeds')],
 };
-const TABLES = {
-  units: { unit: { id: 'unit', childId: 'bento' } },
-  lessons: {
-    a: { unitId: 'unit', libraryItemId: 'Roots' },
-    b: { unitId: 'unit', libraryItemId: 'Seeds' },
+const PLANNED_UNITS = [
+  {
+    unit: { id: 'unit', childId: 'bento' },
+    lessons: [{ lesson: { libraryItemId: 'Roots' } }, { lesson: { libraryItemId: 'Seeds' } }],
   },
-};
+];
 
 test('a module becomes a unit whose lessons link to the library', () => {
-  const { unitId, changes } = buildUnitChanges(TABLES, 'clara', SOURCE);
+  const { unitId, changes } = buildUnitChanges(PLANNED_UNITS, 'clara', SOURCE);
 
   expect(changes.map(({ fields }) => fields)).toEqual([
     { childId: 'clara', title: 'Plants', subject: 'science' },
@@ -25,5 +24,5 @@ test('a module becomes a unit whose lessons link to the library', () => {
 });
 
 test('adding the same module again for a child reuses its unit', () => {
-  expect(buildUnitChanges(TABLES, 'bento', SOURCE)).toEqual({ unitId: 'unit', changes: [] });
+  expect(buildUnitChanges(PLANNED_UNITS, 'bento', SOURCE)).toEqual({ unitId: 'unit', changes: [] });
 });

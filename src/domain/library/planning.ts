@@ -1,6 +1,6 @@
 import type { LibraryItem, Subject } from '../../generated/api';
 import { buildCreation, type Change } from '../changes';
-import type { Tables } from '../entities';
+import type { UnitProgress } from '../plan/units';
 
 /** One lesson or a whole module, as a unit of the plan. */
 export interface UnitSource {
@@ -11,19 +11,16 @@ export interface UnitSource {
 
 /** A unit that already holds exactly these lessons is reused, so adding twice duplicates nothing. */
 export function buildUnitChanges(
-  tables: Pick<Tables, 'units' | 'lessons'>,
+  plannedUnits: readonly UnitProgress[],
   childId: string,
   { title, subject, lessons }: UnitSource,
 ): { unitId: string; changes: Change[] } {
-  const plannedLessons = Object.values(tables.lessons);
-  const existingUnit = Object.values(tables.units).find((unit) => {
-    if (unit.childId !== childId) return false;
-    const itemIds = plannedLessons
-      .filter(({ unitId }) => unitId === unit.id)
-      .map(({ libraryItemId }) => libraryItemId);
+  const existing = plannedUnits.find((planned) => {
+    if (planned.unit.childId !== childId) return false;
+    const itemIds = planned.lessons.map(({ lesson }) => lesson.libraryItemId);
     return itemIds.length === lessons.length && lessons.every(({ id }) => itemIds.includes(id));
   });
-  if (existingUnit) return { unitId: existingUnit.id, changes: [] };
+  if (existing) return { unitId: existing.unit.id, changes: [] };
 
   const unitCreation = buildCreation('units', { childId, title, subject });
   const unitId = unitCreation.entityId;
