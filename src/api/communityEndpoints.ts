@@ -7,7 +7,6 @@ import {
   type MemberPage,
   type MessagePage,
   type NotificationPage,
-  type Post,
   type PostPage,
 } from '../generated/api';
 import type { RootState } from '../store/rootReducer';
@@ -37,6 +36,10 @@ export const communityApi = generatedApi
       joinGroup: { invalidatesTags: ['groups'] },
       leaveGroup: { invalidatesTags: ['groups'] },
       markConversationRead: { invalidatesTags: ['messaging', 'notifications'] },
+      updateAccount: {
+        invalidatesTags: (_account, _error, { accountUpdate }) =>
+          'displayName' in accountUpdate ? ['accounts', 'community', 'villas'] : ['accounts'],
+      },
       createReport: { invalidatesTags: ['posts'] },
       blockMember: { invalidatesTags: BLOCK_TAGS },
       unblockMember: { invalidatesTags: BLOCK_TAGS },
@@ -95,66 +98,9 @@ export const {
   useBlockedMemberPagesInfiniteQuery,
 } = communityApi;
 
-const { selectCachedArgsForQuery, updateQueryData } = communityApi.util;
-
 type ApiState = Parameters<ReturnType<typeof communityApi.endpoints.postPages.select>>[0];
 
 /** The store is typed from `baseApi`, before any endpoint or tag is injected. */
 export function toApiState(state: RootState): ApiState {
   return state as unknown as ApiState;
-}
-
-/** Applies `update` to the post in its own cache entry and in every list that holds it. */
-export function updateCachedPost(id: string, update: (post: Post) => void): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(updateQueryData('getPost', { id }, update));
-    for (const filter of selectCachedArgsForQuery(getState(), 'postPages')) {
-      dispatch(
-        updateQueryData('postPages', filter, ({ pages }) => {
-          const post = findPost(pages, id);
-          if (post) update(post);
-        }),
-      );
-    }
-  };
-}
-
-/** Takes posts out of every list at once, without waiting for the refetch. */
-export function removeListedPosts(isRemoved: (post: Post) => boolean): AppThunk {
-  return (dispatch, getState) => {
-    for (const filter of selectCachedArgsForQuery(getState(), 'postPages')) {
-      dispatch(
-        updateQueryData('postPages', filter, ({ pages }) => {
-          for (const page of pages) page.items = page.items.filter((post) => !isRemoved(post));
-        }),
-      );
-    }
-  };
-}
-
-export function replaceCachedPost(post: Post): AppThunk {
-  return updateCachedPost(post.id, (cachedPost) => void Object.assign(cachedPost, post));
-}
-
-/** Refetches one post and its comments. Refetching the lists would move them under the reader. */
-export function refreshPost(id: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const { data } = await dispatch(
-      communityApi.endpoints.getPost.initiate({ id }, { forceRefetch: true, subscribe: false }),
-    );
-    if (data) dispatch(replaceCachedPost(data));
-    dispatch(communityApi.util.invalidateTags([{ type: 'thread', id }]));
-  };
-}
-
-export function selectListedPost(state: RootState, id: string): Post | undefined {
-  const pages = selectCachedArgsForQuery(state, 'postPages').flatMap(
-    (filter) =>
-      communityApi.endpoints.postPages.select(filter)(toApiState(state)).data?.pages ?? [],
-  );
-  return findPost(pages, id);
-}
-
-function findPost(pages: PostPage[], id: string): Post | undefined {
-  return pages.flatMap((page) => page.items).find((post) => post.id === id);
 }

@@ -13,6 +13,9 @@ import { definePagedList, loadAllPages, type Cursor } from './baseApi';
 
 type TicketFilter = Pick<ListTicketQueueApiArg, 'status' | 'topic'>;
 
+/** Staff share their data, so it is loaded afresh whenever it is shown. */
+export const STAFF_QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
+
 export const {
   useTicketQueueInfiniteQuery,
   useApplicationQueueInfiniteQuery,

@@ -4,7 +4,7 @@ import type { OutboxMessage } from '../domain/messages/outbox';
 interface MessagesState {
   /** Messages that the server has not acknowledged, oldest first. */
   outbox: OutboxMessage[];
-  /** Unsent text, by the id of its conversation or post. */
+  /** Unsent text, by a key such as the id of its conversation, post or ticket. */
   drafts: Record<string, string>;
 }
 

@@ -4,23 +4,10 @@ import { Path } from 'react-native-svg';
 import { brandColors } from '../../config/colors';
 import { spacing } from '../../config/layout';
 import type { AssistantMode } from '../../generated/api';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectActiveChildren } from '../../store/entitySelectors';
+import { useSuggestedPrompts } from '../../hooks/assistant/useSuggestedPrompts';
 import { EmptyState } from '../ui/EmptyState';
 import { Illustration } from '../ui/Illustration';
 import { ListRow, RowGroup } from '../ui/ListRow';
-
-const PROMPT_NAMES = ['first', 'second', 'third'] as const;
-
-export function useSuggestedPrompts(mode: AssistantMode): string[] {
-  const { t } = useTranslation();
-  const children = useAppSelector(selectActiveChildren);
-  return PROMPT_NAMES.map((promptName, index) =>
-    t(`assistant.${mode}.prompts.${promptName}`, {
-      name: children[index % children.length]?.name ?? t('assistant.anyChild'),
-    }),
-  );
-}
 
 interface AssistantWelcomeProps {
   mode: AssistantMode;

@@ -1,18 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/layout';
 import type { AssistantExchange, AssistantMode } from '../../generated/api';
 import type { AssistantChat } from '../../hooks/assistant/useAssistantChat';
+import { useSuggestedPrompts } from '../../hooks/assistant/useSuggestedPrompts';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
 import { ErrorState } from '../ui/EmptyState';
-import { Toolbar } from '../ui/Screen';
 import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { AssistantWelcome, useSuggestedPrompts } from './AssistantWelcome';
+import { AssistantWelcome } from './AssistantWelcome';
 import { Exchange, PendingExchange } from './Exchange';
 
 interface ConversationProps {
@@ -45,11 +45,18 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
 
   if (exchanges.length === 0 && pendingText === undefined) {
     if (history.currentData) return <AssistantWelcome mode={mode} onChoosePrompt={choosePrompt} />;
-    if (history.isError) return <ErrorState error={history.error} onRetry={history.refetch} />;
     return (
-      <Toolbar>
-        <ConversationSkeleton />
-      </Toolbar>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.placeholder}
+      >
+        {history.isError ? (
+          <ErrorState error={history.error} onRetry={history.refetch} />
+        ) : (
+          <ConversationSkeleton />
+        )}
+      </ScrollView>
     );
   }
 
@@ -98,6 +105,7 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
       }
       onEndReached={() => history.hasNextPage && history.isSuccess && history.fetchNextPage()}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );
@@ -117,6 +125,7 @@ function ConversationSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { buildPrefill } from '../../domain/assistant/prefill';
+import { buildPrefill, isSavedDraft } from '../../domain/assistant/prefill';
 import type { AssistantDraft, AssistantExchange } from '../../generated/api';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -31,11 +31,11 @@ export function DraftCard({ exchange, draft, fillsEditor }: DraftCardProps) {
   const prefill = buildPrefill(exchange, draft, children);
   const { namesEarlierDay, ...formValues } = prefill;
   const savedRecordId = useAppSelector(
-    (state) =>
-      selectRecords(state).find(({ date, body }) => date === prefill.date && body === draft.body)
-        ?.id,
+    (state) => selectRecords(state).find((record) => isSavedDraft(record, prefill))?.id,
   );
-  const childNames = children.filter(({ id }) => prefill.childIds.includes(id)).map((c) => c.name);
+  const childNames = children
+    .filter(({ id }) => prefill.childIds.includes(id))
+    .map(({ name }) => name);
 
   function fillEditor() {
     dispatch(setEditorPrefill(prefill));

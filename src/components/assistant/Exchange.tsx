@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { AssistantExchange } from '../../generated/api';
 import { describeError } from '../../i18n';
-import { AssistantReplyActions } from '../community/AssistantReplyActions';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,6 +8,7 @@ import { ChatBubble } from '../ui/ChatBubble';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AssistantMessageRow } from './AssistantMessageRow';
+import { AssistantReplyActions } from './AssistantReplyActions';
 import { CitationLink } from './CitationLink';
 import { DraftCard } from './DraftCard';
 import { TypingIndicator } from './TypingIndicator';

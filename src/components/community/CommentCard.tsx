@@ -39,6 +39,7 @@ export function CommentCard({ comment, isAsker }: { comment: PostComment; isAske
       <Row>
         <MemberByline member={author} time={formatElapsedTime(comment.createdAt)} />
         <ContentMenu
+          key={id}
           targetType="comment"
           targetId={id}
           author={author}

@@ -9,7 +9,12 @@ import { useTextDraft } from '../../hooks/useTextDraft';
 import { Composer } from '../ui/Composer';
 import { useToast } from '../ui/Toast';
 
-export function CommentComposer({ post }: { post: Post }) {
+interface CommentComposerProps {
+  post: Post;
+  onSent: (commentId: string) => void;
+}
+
+export function CommentComposer({ post, onSent }: CommentComposerProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useIsOnline();
@@ -20,9 +25,11 @@ export function CommentComposer({ post }: { post: Post }) {
 
   const [sendComment, isSending] = useAction(async () => {
     const text = cleanText(draft);
-    await createComment({ id: post.id, newComment: { id: getId(text), text } }).unwrap();
+    const id = getId(text);
+    await createComment({ id: post.id, newComment: { id, text } }).unwrap();
     resetId();
     setDraft('');
+    onSent(id);
     toast.showSuccess(t(`community.thread.${kind}.sent`));
   });
 

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemberSummary } from '../../generated/api';
 import { useBlockMember } from '../../hooks/moderation/useBlockMember';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount, useIsOnline } from '../../hooks/useStore';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
-import { useDialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
-import { useToast } from '../ui/Toast';
 import { getMemberName } from './memberText';
 
 interface ContentMenuProps {
@@ -25,32 +23,28 @@ interface ContentMenuProps {
 export function ContentMenu(props: ContentMenuProps) {
   const { targetType, targetId, author, deleteTarget, onRemoved } = props;
   const { t } = useTranslation();
-  const dialog = useDialog();
-  const toast = useToast();
+  const runConfirmed = useConfirmedAction();
   const isOwn = useAccount().id === author.id;
   const isDisabled = !useIsOnline();
   const blockAuthor = useBlockMember(author, onRemoved);
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
 
-  const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  function confirmDeletion() {
+    void runConfirmed({
       title: t(`community.delete.${targetType}.title`),
       message: t(`community.delete.${targetType}.message`),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t(`community.delete.${targetType}.done`),
+      perform: () => deleteTarget().then(onRemoved),
     });
-    if (!isConfirmed) return;
-    await deleteTarget();
-    toast.showSuccess(t(`community.delete.${targetType}.done`));
-    onRemoved?.();
-  });
+  }
 
   const ownActions: SheetAction[] = [
     {
       label: t(`community.delete.${targetType}.action`),
       icon: 'trash',
       isDestructive: true,
-      onPress: confirmAndDelete,
+      onPress: confirmDeletion,
     },
   ];
   const safetyActions: SheetAction[] = [

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { removeListedPosts } from '../../api/communityEndpoints';
+import { removeListedPosts } from '../../api/postCache';
 import { sizes, spacing } from '../../config/layout';
 import { useDeletePostMutation, type Post } from '../../generated/api';
 import { useLikeToggle } from '../../hooks/community/useLikeToggle';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
 import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { ExpandablePhoto } from '../photos/Photo';
@@ -33,6 +34,7 @@ interface PostCardProps {
 export const PostCard = memo(function PostCard({ post, groupName, isExpanded }: PostCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const formatElapsedTime = useElapsedTimeFormatter();
   const toggleLike = useLikeToggle(post);
@@ -67,11 +69,13 @@ export const PostCard = memo(function PostCard({ post, groupName, isExpanded }: 
           time={formatElapsedTime(post.createdAt)}
         />
         <ContentMenu
+          // A recycled row must not keep another post's open sheet.
+          key={id}
           targetType="post"
           targetId={id}
           author={author}
           deleteTarget={deletePost}
-          onRemoved={isExpanded ? navigation.goBack : undefined}
+          onRemoved={isExpanded ? closeScreen : undefined}
         />
       </Row>
       {post.isHidden && (

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { spacing } from '../../config/layout';
 import { useOpenConversationMutation, type MemberSummary } from '../../generated/api';
 import { useBlockMember } from '../../hooks/moderation/useBlockMember';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAccount, useIsOnline } from '../../hooks/useStore';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -26,11 +28,14 @@ export function ProfileHeader({ member }: { member: MemberSummary }) {
   const navigation = useNavigation();
   const isOwn = useAccount().id === member.id;
   const isOnline = useIsOnline();
-  const blockMember = useBlockMember(member, navigation.goBack);
+  const blockMember = useBlockMember(member, useCloseScreen());
   const [openConversation] = useOpenConversationMutation();
   const [startConversation, isStarting] = useAction(async () => {
     const { id } = await openConversation({ newConversation: { memberId: member.id } }).unwrap();
-    navigation.navigate('Conversation', { conversationId: id });
+    if (!navigation.isFocused()) return;
+    const previousParams = navigation.getState()?.routes.at(-2)?.params;
+    if (shallowEqual(previousParams, { conversationId: id })) navigation.goBack();
+    else navigation.navigate('Conversation', { conversationId: id });
   });
 
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberSummary } from '../../generated/api';
 import { useBlockMember } from '../../hooks/moderation/useBlockMember';
+import { useIsOnline } from '../../hooks/useStore';
 import { MemberByline } from '../community/MemberByline';
 import { describeMember, getMemberName } from '../community/memberText';
 import { ActionSheet } from '../ui/ActionSheet';
@@ -12,9 +13,10 @@ import { IconButton } from '../ui/IconButton';
 export function ConversationHeader({ member }: { member: MemberSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const blockMember = useBlockMember(member, () =>
-    navigation.navigate('Home', undefined, { pop: true }),
-  );
+  const isOnline = useIsOnline();
+  const blockMember = useBlockMember(member, () => {
+    if (navigation.isFocused()) navigation.navigate('Home', undefined, { pop: true });
+  });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getMemberName(member, t);
   return (
@@ -46,6 +48,7 @@ export function ConversationHeader({ member }: { member: MemberSummary }) {
             subtitle: t('messages.reportHint'),
             icon: 'ban',
             isDestructive: true,
+            isDisabled: !isOnline,
             onPress: blockMember,
           },
         ]}

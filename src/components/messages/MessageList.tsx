@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/layout';
 import type { TimelineEntry } from '../../domain/messages/timeline';
 import { useConversationTimeline } from '../../hooks/messages/useConversationTimeline';
@@ -20,16 +20,32 @@ export function MessageList({ conversationId }: { conversationId: string }) {
   const { currentData, error, hasNextPage, isFetching, fetchNextPage, refetch } = history;
   const [selected, setSelected] = useState<TimelineEntry['message'] | null>(null);
 
+  const listRef = useRef<FlatList<TimelineEntry>>(null);
+  const newestMessage = entries[0]?.message;
+  const sentMessageId = newestMessage?.senderId === accountId ? newestMessage.id : null;
+  useEffect(() => {
+    if (sentMessageId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [sentMessageId]);
+
   if (entries.length === 0) {
-    if (!currentData) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <MessageSkeleton />;
-    }
+    if (!currentData && !error) return <MessageSkeleton />;
+    // It scrolls, because the keyboard can leave less height than it needs.
     return (
-      <EmptyState
-        illustration={<ConversationIllustration />}
-        title={t('messages.start.title')}
-        message={t('messages.start.message')}
-      />
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.placeholder}
+      >
+        {currentData ? (
+          <EmptyState
+            illustration={<ConversationIllustration />}
+            title={t('messages.start.title')}
+            message={t('messages.start.message')}
+          />
+        ) : (
+          <ErrorState error={error} onRetry={refetch} />
+        )}
+      </ScrollView>
     );
   }
 
@@ -44,6 +60,7 @@ export function MessageList({ conversationId }: { conversationId: string }) {
     <>
       <FlatList
         inverted
+        ref={listRef}
         data={entries}
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => (
@@ -81,5 +98,6 @@ function MessageSkeleton() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: 4 },
+  placeholder: { flexGrow: 1 },
   skeleton: { padding: spacing.gutter },
 });

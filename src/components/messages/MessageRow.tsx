@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/layout';
 import type { OutboxMessage } from '../../domain/messages/outbox';
 import { isOutboxMessage, type TimelineEntry } from '../../domain/messages/timeline';
@@ -42,7 +42,14 @@ export function MessageRow({ entry, isOwn, onOpenMenu }: MessageRowProps) {
         </Text>
       )}
       {isOwn && !isUnsent ? (
-        content
+        <View
+          accessible
+          role="group"
+          aria-label={t('messages.ownPreview', { text: message.text })}
+          accessibilityHint={format(message.sentAt, 'time')}
+        >
+          {content}
+        </View>
       ) : (
         <Pressable
           role="button"

@@ -8,7 +8,10 @@ import {
   reportSchema,
 } from '../../domain/moderation/reports';
 import { useCreateReportMutation, type NewReport } from '../../generated/api';
+import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useTextDraft } from '../../hooks/useTextDraft';
+import { OfflineBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { OptionList } from '../ui/OptionSheet';
@@ -21,23 +24,31 @@ interface ReportSheetProps extends Omit<NewReport, 'reason'> {
   onClose: () => void;
 }
 
-/** Mount it to open it, so that each report starts empty. */
+/** Mount it to open it, so that each report has its own form. Closing it keeps the typed details. */
 export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const [createReport, { error }] = useCreateReportMutation();
+  const isOnline = useIsOnline();
+  const [storedDetails, storeDetails] = useTextDraft(`report:${targetId}`);
   const form = useForm({
     resolver: zodResolver(reportSchema),
-    defaultValues: { reason: null, details: '' },
+    defaultValues: { reason: null, details: storedDetails },
   });
 
   // A failure is shown in the sheet, which would cover a toast.
   const [submit, isSubmitting] = useSubmit(form, async (reason) => {
     const { data } = await createReport({ newReport: { targetType, targetId, reason } });
     if (!data) return;
+    storeDetails('');
     onClose();
     toast.showSuccess(t('community.report.done'));
   });
+
+  function closeSheet() {
+    storeDetails(form.getValues('details'));
+    onClose();
+  }
 
   const options = listReportReasons(targetType).map((value) => ({
     value,
@@ -45,7 +56,8 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   }));
 
   return (
-    <Sheet isOpen title={t(`community.report.titles.${targetType}`)} onClose={onClose}>
+    <Sheet isOpen title={t(`community.report.titles.${targetType}`)} onClose={closeSheet}>
+      <OfflineBanner message={t('auth.offline')} />
       <Text variant="metadata" color="secondaryText">
         {t('community.report.explanation')}
       </Text>
@@ -68,7 +80,12 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
         style={{ minHeight: 72 }}
       />
       <FieldError code={error && classifyFailure(error).code} />
-      <Button label={t('community.report.send')} onPress={submit} isLoading={isSubmitting} />
+      <Button
+        label={t('community.report.send')}
+        onPress={submit}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+      />
     </Sheet>
   );
 }

@@ -1,29 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ToneName } from '../../config/colors';
 import { radii, spacing } from '../../config/layout';
-import type { MemberNotification, NotificationType } from '../../generated/api';
+import type { MemberNotification } from '../../generated/api';
 import { useTheme } from '../../hooks/useTheme';
 import { Avatar } from '../ui/Avatar';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { NOTIFICATION_APPEARANCES } from './appearances';
 import { describeNotification } from './notificationText';
-
-export const NOTIFICATION_APPEARANCES: Record<
-  NotificationType,
-  { icon: IconName; tone: ToneName }
-> = {
-  like: { icon: 'heart', tone: 'art' },
-  comment: { icon: 'chatbubble', tone: 'primary' },
-  reply: { icon: 'chatbubbles', tone: 'math' },
-  message: { icon: 'mail', tone: 'primary' },
-  villa: { icon: 'home', tone: 'science' },
-  support: { icon: 'help-buoy', tone: 'geography' },
-  achievement: { icon: 'trophy', tone: 'history' },
-};
 
 interface NotificationContentProps {
   notification: MemberNotification;

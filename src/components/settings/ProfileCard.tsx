@@ -3,10 +3,7 @@ import { getYear } from '../../domain/dates';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useAccount } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { Avatar } from '../ui/Avatar';
-import { HeroCard } from '../ui/HeroCard';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { IdentityCard } from './IdentityCard';
 
 export function ProfileCard() {
   const { t } = useTranslation();
@@ -21,19 +18,6 @@ export function ProfileCard() {
     return t('auth.planActiveUntil', { date });
   }
 
-  return (
-    <HeroCard>
-      <Row gap={14}>
-        <Avatar name={displayName} size={54} tone="primary" />
-        <Column fills gap={2}>
-          <Text variant="stackTitle" color="onBrand">
-            {displayName || email}
-          </Text>
-          <Text variant="metadata" color="onBrandSecondary">
-            {[region, describePlan()].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-      </Row>
-    </HeroCard>
-  );
+  const details = [region, describePlan()].filter(Boolean).join(' · ');
+  return <IdentityCard displayName={displayName} fallbackName={email} details={details} />;
 }

@@ -27,6 +27,8 @@ export function SyncStatusRow() {
     return t('settings.sync.complete', { time: formatElapsedTime(lastSyncedAt) });
   }
 
+  const isUpToDate = isOnline && unsentCount === 0 && syncErrorCode === null;
+
   if (failedCount > 0) {
     return (
       <ListRow
@@ -40,8 +42,8 @@ export function SyncStatusRow() {
   }
   return (
     <ListRow
-      icon={unsentCount > 0 ? 'cloud-upload' : 'cloud-done'}
-      tone={unsentCount > 0 ? 'warning' : 'success'}
+      icon={isUpToDate ? 'cloud-done' : 'cloud-upload'}
+      tone={isUpToDate ? 'success' : 'warning'}
       title={t('settings.sync.title')}
       subtitle={describeStatus()}
       trailing={

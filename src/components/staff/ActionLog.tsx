@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useStaffLogInfiniteQuery } from '../../api/staffEndpoints';
+import { STAFF_QUERY_OPTIONS, useStaffLogInfiniteQuery } from '../../api/staffEndpoints';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { staff } from '../../i18n/en/staff';
 import { SupportIllustration } from '../support/SupportIllustration';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
-import { QUEUE_OPTIONS } from './QueueList';
 
 type ActionName = keyof typeof staff.log.actions;
 
@@ -15,7 +14,7 @@ export function ActionLog() {
   const { format } = useDateFormatter();
   return (
     <PagedList
-      query={useStaffLogInfiniteQuery(undefined, QUEUE_OPTIONS)}
+      query={useStaffLogInfiniteQuery(undefined, STAFF_QUERY_OPTIONS)}
       getKey={(entry) => entry.id}
       renderItem={({ action, staffEmail, targetEmail, createdAt }) => (
         <RowGroup>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useApplicationQueueInfiniteQuery } from '../../api/staffEndpoints';
+import { STAFF_QUERY_OPTIONS, useApplicationQueueInfiniteQuery } from '../../api/staffEndpoints';
 import {
   useApproveCoordinatorApplicationMutation,
   type CoordinatorApplication,
@@ -16,13 +16,13 @@ import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
-import { QUEUE_OPTIONS, QueueList } from './QueueList';
+import { QueueList } from './QueueList';
 import { Quote } from './Quote';
 
 export function ApplicationQueue() {
   return (
     <QueueList
-      query={useApplicationQueueInfiniteQuery(undefined, QUEUE_OPTIONS)}
+      query={useApplicationQueueInfiniteQuery(undefined, STAFF_QUERY_OPTIONS)}
       getKey={(application) => application.id}
       renderItem={(application) => (
         <ApplicationEntry key={application.id} application={application} />

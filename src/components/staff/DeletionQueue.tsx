@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDeletionQueueInfiniteQuery } from '../../api/staffEndpoints';
-import { countDaysLeft } from '../../domain/staff';
+import { STAFF_QUERY_OPTIONS, useDeletionQueueInfiniteQuery } from '../../api/staffEndpoints';
+import { countDaysLeft } from '../../domain/staff/deadlines';
 import {
   useCompleteDeletionRequestMutation,
   type QueuedDeletionRequest,
@@ -14,7 +14,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { QUEUE_OPTIONS, QueueList } from './QueueList';
+import { QueueList } from './QueueList';
 import { StaffMemberRow } from './StaffMemberRow';
 
 const URGENT_DAY_COUNT = 7;
@@ -22,7 +22,7 @@ const URGENT_DAY_COUNT = 7;
 export function DeletionQueue() {
   return (
     <QueueList
-      query={useDeletionQueueInfiniteQuery(undefined, QUEUE_OPTIONS)}
+      query={useDeletionQueueInfiniteQuery(undefined, STAFF_QUERY_OPTIONS)}
       getKey={(request) => request.id}
       renderItem={(request) => <DeletionEntry request={request} />}
     />

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupModules, listStages, type LibraryModule } from '../../domain/library/catalog';
-import { getSelectionState, toggleSelection } from '../../domain/staff';
+import { getSelectionState, toggleSelection } from '../../domain/staff/selection';
 import type { LibraryItem, Stage } from '../../generated/api';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -34,6 +34,7 @@ export function LibraryAccessTree({ items, ...selection }: Selection & { items: 
   return (
     <List
       items={rows}
+      bottomPadding={0}
       getKey={(row) => (typeof row === 'string' ? row : row.key)}
       getItemType={(row) => typeof row}
       renderItem={(row) =>

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberSearchInfiniteQuery } from '../../api/staffEndpoints';
+import { STAFF_QUERY_OPTIONS, useMemberSearchInfiniteQuery } from '../../api/staffEndpoints';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { NoMatchState } from '../ui/EmptyState';
 import { RowGroup } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Toolbar } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
-import { QUEUE_OPTIONS } from './QueueList';
 import { StaffMemberRow } from './StaffMemberRow';
 
 export function MemberSearch() {
@@ -20,7 +19,7 @@ export function MemberSearch() {
         <SearchField label={t('staff.members.search')} value={text} onChange={setText} />
       </Toolbar>
       <PagedList
-        query={useMemberSearchInfiniteQuery({ query }, QUEUE_OPTIONS)}
+        query={useMemberSearchInfiniteQuery({ query }, STAFF_QUERY_OPTIONS)}
         getKey={(member) => member.id}
         renderItem={(member) => (
           <RowGroup>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useGetQueueCountsQuery } from '../../generated/api';
 import { SupportIllustration } from '../support/SupportIllustration';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -7,22 +8,23 @@ import { PagedList, type PagedListProps } from '../ui/PagedList';
 import { Skeleton } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 
-/** Staff share the queues, so each is loaded afresh whenever it is shown. */
-export const QUEUE_OPTIONS = { refetchOnMountOrArgChange: true };
-
-export function QueueList<Item>(props: PagedListProps<Item>) {
+export function QueueList<Item>({ query, empty, ...listProps }: PagedListProps<Item>) {
   const { t } = useTranslation();
+  const counts = useGetQueueCountsQuery();
   return (
     <PagedList
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), counts.refetch()]) }}
       skeleton={<DecisionSkeleton />}
       empty={
-        <EmptyState
-          illustration={<SupportIllustration />}
-          title={t('staff.empty.title')}
-          message={t('staff.empty.message')}
-        />
+        empty ?? (
+          <EmptyState
+            illustration={<SupportIllustration />}
+            title={t('staff.empty.title')}
+            message={t('staff.empty.message')}
+          />
+        )
       }
-      {...props}
+      {...listProps}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useReportQueueInfiniteQuery } from '../../api/staffEndpoints';
-import type { ReportReason } from '../../domain/moderation/reports';
-import { summarizeReasons } from '../../domain/staff';
+import { STAFF_QUERY_OPTIONS, useReportQueueInfiniteQuery } from '../../api/staffEndpoints';
+import { summarizeReasons, type ReportReason } from '../../domain/moderation/reports';
 import {
   useRemoveReportedTargetMutation,
   useRestoreReportedTargetMutation,
@@ -20,13 +19,13 @@ import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
-import { QUEUE_OPTIONS, QueueList } from './QueueList';
+import { QueueList } from './QueueList';
 import { Quote } from './Quote';
 
 export function ReportQueue() {
   return (
     <QueueList
-      query={useReportQueueInfiniteQuery(undefined, QUEUE_OPTIONS)}
+      query={useReportQueueInfiniteQuery(undefined, STAFF_QUERY_OPTIONS)}
       getKey={(target) => target.targetId}
       renderItem={(target) => <ReportEntry key={target.targetId} target={target} />}
     />

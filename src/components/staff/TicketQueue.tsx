@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTicketQueueInfiniteQuery } from '../../api/staffEndpoints';
-import { TICKET_STATUSES, TICKET_TOPICS } from '../../domain/support';
+import { STAFF_QUERY_OPTIONS, useTicketQueueInfiniteQuery } from '../../api/staffEndpoints';
+import { TICKET_STATUSES } from '../../domain/support';
 import type { TicketStatus, TicketTopic } from '../../generated/api';
 import { getMemberName } from '../community/memberText';
-import { TicketCard, TOPIC_APPEARANCES } from '../support/TicketCard';
+import { TicketCard } from '../support/TicketCard';
+import { listTopicOptions } from '../support/topics';
 import { Chip } from '../ui/Chip';
+import { NoMatchState } from '../ui/EmptyState';
 import { OptionSheet } from '../ui/OptionSheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Row } from '../ui/Stack';
-import { QUEUE_OPTIONS, QueueList } from './QueueList';
+import { QueueList } from './QueueList';
 
 export function TicketQueue() {
   const { t } = useTranslation();
@@ -18,7 +20,18 @@ export function TicketQueue() {
   const [status, setStatus] = useState<TicketStatus>('open');
   const [topic, setTopic] = useState<TicketTopic | null>(null);
   const [isTopicSheetOpen, setIsTopicSheetOpen] = useState(false);
-  const query = useTicketQueueInfiniteQuery({ status, topic }, QUEUE_OPTIONS);
+  const query = useTicketQueueInfiniteQuery({ status, topic }, STAFF_QUERY_OPTIONS);
+
+  function renderEmpty() {
+    if (status === 'open' && topic === null) return undefined;
+    return <NoMatchState query="" onClear={clearFilters} />;
+  }
+
+  function clearFilters() {
+    setStatus('open');
+    setTopic(null);
+  }
+
   return (
     <>
       <QueueList
@@ -31,6 +44,7 @@ export function TicketQueue() {
             onPress={() => navigation.navigate('MemberTicket', { ticketId: ticket.id })}
           />
         )}
+        empty={renderEmpty()}
         header={
           <>
             <SegmentedControl
@@ -57,11 +71,7 @@ export function TicketQueue() {
         title={t('support.topic')}
         options={[
           { value: null, label: t('staff.allTopics'), icon: 'apps' },
-          ...TICKET_TOPICS.map((value) => ({
-            value,
-            label: t(`support.topics.${value}`),
-            ...TOPIC_APPEARANCES[value],
-          })),
+          ...listTopicOptions(t),
         ]}
         value={topic}
         onSelect={setTopic}

@@ -7,14 +7,7 @@ import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-
-export const TOPIC_APPEARANCES = {
-  account: { icon: 'person', tone: 'primary' },
-  plan: { icon: 'ribbon', tone: 'history' },
-  materials: { icon: 'library', tone: 'science' },
-  app_problem: { icon: 'construct', tone: 'math' },
-  other: { icon: 'chatbubble-ellipses', tone: 'other' },
-} as const;
+import { TOPIC_APPEARANCES } from './topics';
 
 const STATUS_APPEARANCES = {
   open: { icon: 'time-outline', tone: 'warning' },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -13,6 +14,7 @@ import { useIsOnline } from '../../hooks/useStore';
 import { useTextDraft } from '../../hooks/useTextDraft';
 import { getMemberName } from '../community/memberText';
 import { OfflineBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { ChatBubble } from '../ui/ChatBubble';
 import { Composer, ComposerScreen } from '../ui/Composer';
 import { StackHeader } from '../ui/Header';
@@ -40,6 +42,7 @@ export function TicketThread({
   onCloseTicket,
 }: TicketThreadProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const formatElapsedTime = useElapsedTimeFormatter();
   const runConfirmed = useConfirmedAction();
@@ -54,6 +57,8 @@ export function TicketThread({
     resetId();
     setDraft('');
   });
+
+  const scrollToNewest = () => scrollRef.current?.scrollToEnd({ animated: false });
 
   function confirmClosing() {
     void runConfirmed({
@@ -74,6 +79,16 @@ export function TicketThread({
             <Text color="secondaryText" isCentered>
               {t('errors.ticket_closed')}
             </Text>
+            {viewer === 'user' && (
+              <Button
+                variant="secondary"
+                icon="create-outline"
+                label={t('support.new')}
+                onPress={() =>
+                  navigation.navigate('NewTicket', { topic: ticket.topic, text: draft })
+                }
+              />
+            )}
           </Footer>
         ) : (
           <Composer
@@ -105,7 +120,9 @@ export function TicketThread({
         ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={scrollToNewest}
+        // The keyboard shrinks the view, which would hide the message being answered.
+        onLayout={scrollToNewest}
         contentContainerStyle={styles.messages}
       >
         {summary}

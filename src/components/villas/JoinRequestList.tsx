@@ -6,8 +6,10 @@ import {
   type JoinRequest,
 } from '../../generated/api';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useStore';
 import { MemberRow } from '../community/MemberRow';
+import { getMemberName } from '../community/memberText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -42,13 +44,26 @@ function JoinRequestCard({ villaId, request }: { villaId: string; request: JoinR
   const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const [approveRequest, approval] = useApproveJoinRequestMutation();
-  const [declineRequest, refusal] = useDeclineJoinRequestMutation();
-  const [decide] = useAction(async (decision: 'approved' | 'declined') => {
-    const sendDecision = decision === 'approved' ? approveRequest : declineRequest;
-    await sendDecision({ id: villaId, itemId: request.id }).unwrap();
-    toast.showSuccess(t(`villas.requests.${decision}`));
+  const runConfirmed = useConfirmedAction();
+  const [approveRequest] = useApproveJoinRequestMutation();
+  const [declineRequest, { isLoading: isDeclining }] = useDeclineJoinRequestMutation();
+  const ids = { id: villaId, itemId: request.id };
+
+  const [approve, isApproving] = useAction(async () => {
+    await approveRequest(ids).unwrap();
+    toast.showSuccess(t('villas.requests.approved'));
   });
+
+  function confirmDeclining() {
+    void runConfirmed({
+      title: t('villas.requests.declineTitle', { name: getMemberName(request.member, t) }),
+      message: t('villas.requests.declineMessage'),
+      confirmLabel: t('villas.requests.declineConfirm'),
+      successMessage: t('villas.requests.declined'),
+      perform: () => declineRequest(ids).unwrap(),
+    });
+  }
+
   return (
     <Card>
       <MemberRow member={request.member} />
@@ -61,15 +76,15 @@ function JoinRequestCard({ villaId, request }: { villaId: string; request: JoinR
           variant="secondary"
           label={t('villas.requests.decline')}
           isDisabled={!isOnline}
-          isLoading={refusal.isLoading}
-          onPress={() => decide('declined')}
+          isLoading={isDeclining}
+          onPress={confirmDeclining}
         />
         <Button
           isCompact
           label={t('villas.requests.approve')}
           isDisabled={!isOnline}
-          isLoading={approval.isLoading}
-          onPress={() => decide('approved')}
+          isLoading={isApproving}
+          onPress={approve}
         />
       </FieldRow>
     </Card>

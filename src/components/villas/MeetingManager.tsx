@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelMeetingMutation, type Meeting, type VillaDetail } from '../../generated/api';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useIsOnline } from '../../hooks/useStore';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,6 +22,7 @@ export function MeetingManager({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const lastAddress = villa.meetings.at(-1)?.details?.address;
   return (
     <>
       <List
@@ -29,7 +31,7 @@ export function MeetingManager({
         renderItem={(meeting) => (
           <MeetingCard
             meeting={meeting}
-            action={<MeetingMenu villaId={villa.id} meeting={meeting} />}
+            action={<MeetingMenu key={meeting.id} villaId={villa.id} meeting={meeting} />}
           />
         )}
         empty={
@@ -40,12 +42,13 @@ export function MeetingManager({
           />
         }
         onRefresh={onRefresh}
+        bottomPadding={0}
       />
       <Footer>
         <Button
           icon="add"
           label={t('villas.meetings.add')}
-          onPress={() => navigation.navigate('MeetingEditor', { villaId: villa.id })}
+          onPress={() => navigation.navigate('MeetingEditor', { villaId: villa.id, lastAddress })}
         />
       </Footer>
     </>
@@ -55,6 +58,7 @@ export function MeetingManager({
 function MeetingMenu({ villaId, meeting }: { villaId: string; meeting: Meeting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const runConfirmed = useConfirmedAction();
   const [cancelMeeting] = useCancelMeetingMutation();
   const [isOpen, setIsOpen] = useState(false);
@@ -91,6 +95,7 @@ function MeetingMenu({ villaId, meeting }: { villaId: string; meeting: Meeting }
             label: t('villas.meetings.cancel'),
             icon: 'close-circle',
             isDestructive: true,
+            isDisabled: !isOnline,
             onPress: confirmCancellation,
           },
         ]}

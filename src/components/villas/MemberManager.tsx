@@ -5,6 +5,7 @@ import {
   type VillaDetail,
 } from '../../generated/api';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useIsOnline } from '../../hooks/useStore';
 import { MemberRow } from '../community/MemberRow';
 import { getMemberName } from '../community/memberText';
 import { Card } from '../ui/Card';
@@ -20,6 +21,7 @@ export function MemberManager({
   onRefresh: () => Promise<unknown>;
 }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const runConfirmed = useConfirmedAction();
   const [removeMember] = useRemoveVillaMemberMutation();
 
@@ -48,6 +50,7 @@ export function MemberManager({
                 isPlain
                 icon="person-remove-outline"
                 label={t('villas.remove.action', { name: getMemberName(member, t) })}
+                isDisabled={!isOnline}
                 onPress={() => confirmRemoval(member)}
               />
             )}

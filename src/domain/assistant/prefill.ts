@@ -1,6 +1,7 @@
 /** Reads from the parent's own message which child and which day a draft is about. */
 import type { AssistantDraft, AssistantExchange } from '../../generated/api';
 import { shiftDate, toDateString } from '../dates';
+import type { StoredRecord } from '../entities';
 import { foldText } from '../text';
 
 export interface DraftPrefill extends AssistantDraft {
@@ -66,4 +67,13 @@ export function buildPrefill(
     children.length === 1 ? children.map(({ id }) => id) : findNamedChildIds(requestText, children);
   const date = shiftDate(toDateString(new Date(createdAt)), dayOffset);
   return { ...draft, childIds, date, namesEarlierDay: dayOffset < 0 };
+}
+
+/** The member may have edited the draft's title or its text before saving, so either is enough. */
+export function isSavedDraft(record: StoredRecord, prefill: DraftPrefill): boolean {
+  if (record.date !== prefill.date) return false;
+  if (record.body === prefill.body) return true;
+  const isForNamedChild =
+    prefill.childIds.length === 0 || prefill.childIds.includes(record.childId);
+  return record.title === prefill.title && isForNamedChild;
 }

@@ -22,3 +22,15 @@ export const reportSchema = z
     details: buildOptionalTextSchema(MAX_REPORT_DETAILS_LENGTH),
   })
   .transform(({ reason, details }) => (details ? `${reason}: ${details}` : reason));
+
+/** Splits each `reason` of `reportSchema` again, and counts the codes, most frequent first. */
+export function summarizeReasons(reasons: string[]) {
+  const countsByCode = new Map<string, number>();
+  const details = [];
+  for (const reason of reasons) {
+    const [code = '', ...rest] = reason.split(': ');
+    countsByCode.set(code, (countsByCode.get(code) ?? 0) + 1);
+    if (rest.length > 0) details.push(rest.join(': '));
+  }
+  return { counts: [...countsByCode].sort((first, second) => second[1] - first[1]), details };
+}

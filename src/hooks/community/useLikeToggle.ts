@@ -1,4 +1,5 @@
-import { communityApi, updateCachedPost } from '../../api/communityEndpoints';
+import { communityApi } from '../../api/communityEndpoints';
+import { updateCachedPost } from '../../api/postCache';
 import { signalImpact } from '../../components/ui/haptics';
 import { useToast } from '../../components/ui/Toast';
 import { applyLike } from '../../domain/community/posts';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../../components/ui/Dialog';
 import { useToast } from '../../components/ui/Toast';
 import type { LibraryModule } from '../../domain/library/catalog';
 import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useAppSelector } from '../useStore';
 import { useLibraryStore } from './useLibraryStore';
 
@@ -18,7 +18,7 @@ export function useMissingLessons(module: LibraryModule) {
 export function useModuleDownload(module: LibraryModule) {
   const { t } = useTranslation();
   const toast = useToast();
-  const dialog = useDialog();
+  const runConfirmed = useConfirmedAction();
   const libraryStore = useLibraryStore();
   const missingLessons = useMissingLessons(module);
 
@@ -29,16 +29,15 @@ export function useModuleDownload(module: LibraryModule) {
     toast.showSuccess(t('library.download.done'));
   });
 
-  const [remove] = useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  function remove() {
+    void runConfirmed({
       title: t('library.download.removeTitle'),
       message: t('library.download.removeMessage', { name: module.name }),
       confirmLabel: t('library.download.remove'),
-      isDestructive: true,
+      successMessage: t('library.download.removed'),
+      perform: () => Promise.all(module.lessons.map(({ id }) => libraryStore.removeLesson(id))),
     });
-    if (isConfirmed)
-      await Promise.all(module.lessons.map(({ id }) => libraryStore.removeLesson(id)));
-  });
+  }
 
   const storedCount = module.lessons.length - missingLessons.length;
   return { storedCount, isComplete: missingLessons.length === 0, isDownloading, download, remove };

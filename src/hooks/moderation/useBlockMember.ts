@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { communityApi, removeListedPosts } from '../../api/communityEndpoints';
+import { communityApi } from '../../api/communityEndpoints';
+import { removeListedPosts } from '../../api/postCache';
 import { getMemberName } from '../../components/community/memberText';
 import { useDialog } from '../../components/ui/Dialog';
 import { useToast } from '../../components/ui/Toast';

@@ -7,7 +7,7 @@ import { resolveTargetPath } from '../../navigation/targetPaths';
 /** Uses the container's navigation, because the banner is outside every screen. */
 export function useNotificationTarget() {
   const navigation = useContext(NavigationContainerRefContext);
-  const [markRead] = useMarkNotificationReadMutation();
+  const [sendRead] = useMarkNotificationReadMutation();
 
   function isTargetOpen({ targetPath }: MemberNotification): boolean {
     const target = resolveTargetPath(targetPath);
@@ -15,12 +15,16 @@ export function useNotificationTarget() {
     return current?.name === target.name && shallowEqual(current.params, target.params);
   }
 
+  function markRead({ id, read }: MemberNotification): void {
+    if (!read) void sendRead({ id });
+  }
+
   function openTarget(notification: MemberNotification): void {
-    if (!notification.read) void markRead({ id: notification.id });
+    markRead(notification);
     if (isTargetOpen(notification)) return;
     const { name, params } = resolveTargetPath(notification.targetPath);
     navigation?.dispatch(StackActions.push(name, params));
   }
 
-  return { isTargetOpen, openTarget };
+  return { isTargetOpen, markRead, openTarget };
 }

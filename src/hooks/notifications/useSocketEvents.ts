@@ -5,6 +5,17 @@ import { useRuntime, useServices } from '../useRuntime';
 
 const { invalidateTags, updateQueryData } = communityApi.util;
 
+/** The data that can change unannounced while the socket is closed. */
+const LIVE_TAGS = [
+  'achievements',
+  'messaging',
+  'notifications',
+  'staff',
+  'support',
+  'thread',
+  'villas',
+] as const;
+
 /** Applies the socket's events to the store, and refetches what a disconnection missed. */
 export function useSocketEvents(): void {
   const { socket } = useServices();
@@ -18,7 +29,7 @@ export function useSocketEvents(): void {
       socket.on('connect', () => {
         dispatch(fetchMissedMessages());
         dispatch(resendOutbox(socket));
-        dispatch(invalidateTags(['messaging', 'notifications', 'thread', 'achievements']));
+        dispatch(invalidateTags([...LIVE_TAGS]));
         // The launch has its own sync.
         if (hasConnected) void sync.synchronize();
         hasConnected = true;

@@ -44,6 +44,7 @@ export const assistant = {
     title: 'Clear this conversation?',
     message: 'Its messages and unsaved drafts will be deleted. Your records stay.',
     confirm: 'Clear',
+    done: 'Conversation cleared',
   },
 };
 

@@ -23,7 +23,7 @@ export const common = {
   loadFailed: 'We couldn’t load this',
   tryAgain: 'Try again',
   offline: 'Offline',
-  offlineMessage: 'Showing what was last loaded',
+  offlineMessage: 'This will update when you reconnect',
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

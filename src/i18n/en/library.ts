@@ -29,6 +29,7 @@ export const library = {
     done: 'Module downloaded',
     complete: 'With its pictures and attachments',
     remove: 'Remove download',
+    removed: 'Download removed',
     removeTitle: 'Remove this download?',
     removeMessage: '“{{name}}” stays in your library, but will need a connection.',
   },

@@ -6,6 +6,7 @@ export const messages = {
   notSent: 'Not sent',
   failed: 'Not sent. Tap for options.',
   deleteUnsent: 'Delete message',
+  deleted: 'Message deleted',
   ownPreview: 'You: {{text}}',
   viewProfile: 'View profile',
   reportHint: 'To report a message, tap it before you block.',

@@ -63,6 +63,7 @@ export const settings = {
       'To keep your records, export them as a PDF first. A villa that you coordinate will close.',
     confirmation: 'Type DELETE to confirm',
     submit: 'Request deletion',
+    requested: 'Your request was sent',
     pendingTitle: 'Deletion requested',
     pendingMessage: 'Your account will be deleted by {{date}}.',
     cancel: 'Cancel the request',

@@ -90,6 +90,9 @@ export const villas = {
     pending: 'Application pending',
     pendingMessage:
       'The team is reading your application for {{name}}, in {{region}}. We will notify you of the decision.',
+    approved: 'Application approved',
+    approvedMessage:
+      '{{name}} is now open in {{region}}. Find it under Villas, and set its first meeting.',
     rejected: 'Application not approved',
   },
   panel: {
@@ -104,6 +107,9 @@ export const villas = {
     decline: 'Decline',
     approved: 'Request approved',
     declined: 'Request declined',
+    declineTitle: 'Decline {{name}}?',
+    declineMessage: 'They will be told, and can ask to join again.',
+    declineConfirm: 'Decline request',
     noIntroduction: 'No introduction was written.',
     emptyTitle: 'No requests waiting',
     emptyMessage: 'When a family asks to join, you will find them here.',

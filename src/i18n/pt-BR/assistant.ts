@@ -47,6 +47,7 @@ export const assistant: typeof english.assistant = {
     title: 'Limpar esta conversa?',
     message: 'As mensagens e os rascunhos não salvos serão apagados. Seus registros ficam.',
     confirm: 'Limpar',
+    done: 'Conversa apagada',
   },
 };
 

@@ -25,7 +25,7 @@ export const common: typeof english.common = {
   loadFailed: 'Não foi possível carregar',
   tryAgain: 'Tentar de novo',
   offline: 'Sem conexão',
-  offlineMessage: 'Mostrando o que já foi carregado',
+  offlineMessage: 'Será atualizado quando a conexão voltar',
   discard: {
     title: 'Descartar as alterações?',
     message: 'O que você escreveu ainda não foi salvo.',

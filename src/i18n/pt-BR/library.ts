@@ -31,6 +31,7 @@ export const library: typeof english.library = {
     done: 'Módulo baixado',
     complete: 'Com as imagens e os anexos',
     remove: 'Remover download',
+    removed: 'Download removido',
     removeTitle: 'Remover este download?',
     removeMessage: '“{{name}}” continua na sua biblioteca, mas vai precisar de internet.',
   },

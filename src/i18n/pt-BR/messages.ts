@@ -8,6 +8,7 @@ export const messages: typeof english.messages = {
   notSent: 'Não enviada',
   failed: 'Não enviada. Toque para ver opções.',
   deleteUnsent: 'Excluir mensagem',
+  deleted: 'Mensagem excluída',
   ownPreview: 'Você: {{text}}',
   viewProfile: 'Ver perfil',
   reportHint: 'Para denunciar uma mensagem, toque nela antes de bloquear.',

@@ -65,6 +65,7 @@ export const settings: typeof english.settings = {
       'Para guardar seus registros, exporte-os em PDF antes. Se você coordena uma villa, ela será encerrada.',
     confirmation: 'Digite DELETE para confirmar',
     submit: 'Pedir exclusão',
+    requested: 'Seu pedido foi enviado',
     pendingTitle: 'Exclusão solicitada',
     pendingMessage: 'Sua conta será excluída até {{date}}.',
     cancel: 'Cancelar o pedido',

@@ -93,6 +93,9 @@ export const villas: typeof english.villas = {
     pending: 'Candidatura pendente',
     pendingMessage:
       'A equipe está lendo sua candidatura para {{name}}, em {{region}}. Avisaremos sobre a decisão.',
+    approved: 'Candidatura aprovada',
+    approvedMessage:
+      '{{name}} está aberta em {{region}}. Encontre-a em Villas e marque o primeiro encontro.',
     rejected: 'Candidatura não aprovada',
   },
   panel: {
@@ -107,6 +110,9 @@ export const villas: typeof english.villas = {
     decline: 'Recusar',
     approved: 'Pedido aprovado',
     declined: 'Pedido recusado',
+    declineTitle: 'Recusar {{name}}?',
+    declineMessage: 'A família será avisada e poderá pedir de novo.',
+    declineConfirm: 'Recusar pedido',
     noIntroduction: 'A família não escreveu uma apresentação.',
     emptyTitle: 'Nenhum pedido à espera',
     emptyMessage: 'Quando uma família pedir para participar, ela aparece aqui.',

@@ -1,3 +1,4 @@
+import type { TicketTopic } from '../../generated/api';
 import { DataDeletionScreen } from '../../screens/settings/DataDeletionScreen';
 import { NotificationSettingsScreen } from '../../screens/settings/NotificationSettingsScreen';
 import { PasswordChangeScreen } from '../../screens/settings/PasswordChangeScreen';
@@ -14,7 +15,7 @@ export type SettingsParamList = {
   Settings: undefined;
   NotificationSettings: undefined;
   DataDeletion: undefined;
-  NewTicket: undefined;
+  NewTicket: { topic: TicketTopic; text: string } | undefined;
   ProfileEditor: undefined;
   PasswordChange: undefined;
 };

@@ -15,7 +15,8 @@ export type VillasParamList = {
   CoordinatorApplication: undefined;
   CoordinatorPanel: { villaId: string };
   VillaEditor: { villa: VillaDetail };
-  MeetingEditor: { villaId: string; meeting?: Meeting };
+  /** A new meeting starts with `lastAddress`. */
+  MeetingEditor: { villaId: string; meeting?: Meeting; lastAddress?: string };
 };
 
 export const villaScreens = (

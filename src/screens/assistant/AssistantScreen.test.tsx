@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addCannedAssistant, CANNED_DRAFT } from '../../../dev/fakes/memory/assistant';
+import { runAndSettle } from '../../../dev/testing/communityScreen';
 import { buildChildFields } from '../../../dev/testing/fields';
 import { createTestApp, pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 
@@ -94,4 +95,26 @@ test('clearing the conversation returns to the suggestions', async () => {
   await pressControl('Clear');
 
   expect(await screen.findByText('How was the day?')).toBeOnTheScreen();
+});
+
+test('offline, the text stays and cannot be sent', async () => {
+  const { services } = await renderFamily();
+  await pressControl('Open assistant');
+  await typeText(DAY_FIELD, 'we measured the beans');
+
+  await runAndSettle(() => services.connectivity.setOnline(false));
+
+  expect(screen.getByLabelText(DAY_FIELD)).toHaveDisplayValue('we measured the beans');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a draft whose text was edited before saving offers its record, not a second save', async () => {
+  await renderFamily();
+  await sendAccount('bento measured the beans');
+  await pressControl('Edit and save');
+  await typeText('What happened', 'The tallest is 9 cm.');
+
+  await pressControl('Save record');
+
+  expect(await screen.findByRole('button', { name: 'Open record' })).toBeOnTheScreen();
 });

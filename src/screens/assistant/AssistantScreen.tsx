@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Conversation } from '../../components/assistant/Conversation';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
 import { Composer, ComposerScreen } from '../../components/ui/Composer';
-import { useDialog } from '../../components/ui/Dialog';
 import { StackHeader } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Toolbar } from '../../components/ui/Screen';
@@ -10,37 +9,37 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { MAX_ASSISTANT_MESSAGE_LENGTH } from '../../domain/assistant/limits';
 import { useClearAssistantHistoryMutation } from '../../generated/api';
 import { useAssistantChat } from '../../hooks/assistant/useAssistantChat';
-import { useAction } from '../../hooks/useAction';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useAppDispatch, useAppSelector, useIsOnline } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { setAssistantMode } from '../../store/assistantSlice';
 
 export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
   const { t } = useTranslation();
-  const dialog = useDialog();
+  const isOnline = useIsOnline();
+  const runConfirmed = useConfirmedAction();
   const dispatch = useAppDispatch();
   const mode = useAppSelector((state) => state.assistant.mode);
   const isLimitReached = useAppSelector((state) => state.assistant.remainingRequestCount === 0);
   const chat = useAssistantChat(mode);
   const [clearHistory] = useClearAssistantHistoryMutation();
 
-  const [confirmClearHistory] = useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  function confirmClearing() {
+    void runConfirmed({
       title: t('assistant.clear.title'),
       message: t('assistant.clear.message'),
       confirmLabel: t('assistant.clear.confirm'),
-      isDestructive: true,
+      successMessage: t('assistant.clear.done'),
+      perform: () => clearHistory({ mode }).unwrap().then(chat.resetRequest),
     });
-    if (!isConfirmed) return;
-    await clearHistory({ mode }).unwrap();
-    chat.resetRequest();
-  });
+  }
 
   const clearButton = chat.exchanges.length > 0 && !chat.isSending && (
     <IconButton
       icon="trash-outline"
       label={t('assistant.clear.action')}
-      onPress={confirmClearHistory}
+      isDisabled={!isOnline}
+      onPress={confirmClearing}
     />
   );
 
@@ -55,6 +54,7 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
           onSend={() => chat.sendText(chat.composerText)}
           lengthLimit={MAX_ASSISTANT_MESSAGE_LENGTH}
           isSending={chat.isSending}
+          isDisabled={!isOnline}
         />
       }
     >

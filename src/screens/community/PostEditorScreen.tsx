@@ -47,6 +47,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
   const [submit, isSubmitting] = useSubmit(form, async (values) => {
     const post = await publishPost(values);
     toast.showSuccess(t(`community.editor.${kind}.done`));
+    if (!navigation.isFocused()) return;
     allowLeaving();
     if (isQuestion) navigation.replace('Post', { postId: post.id });
     else navigation.goBack();

@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommentPagesInfiniteQuery } from '../../api/communityEndpoints';
 import { CommentCard } from '../../components/community/CommentCard';
@@ -12,6 +14,7 @@ import { ScrollScreen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
+import type { PostComment } from '../../generated/api';
 import { useGroup } from '../../hooks/community/useGroups';
 import { usePost } from '../../hooks/community/usePost';
 import { useAccount } from '../../hooks/useStore';
@@ -27,12 +30,23 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const group = useGroup(post?.groupId);
   const header = <StackHeader title={group?.name ?? t('community.post.title')} />;
 
+  const listRef = useRef<FlashListRef<PostComment>>(null);
+  const [sentCommentId, setSentCommentId] = useState<string | null>(null);
+  const isSentCommentListed = comments.currentData?.pages.some(({ items }) =>
+    items.some(({ id }) => id === sentCommentId),
+  );
+  useEffect(() => {
+    if (isSentCommentListed) listRef.current?.scrollToEnd();
+  }, [isSentCommentListed, sentCommentId]);
+
+  const refetchThread = () => Promise.all([refetch(), comments.refetch()]);
+
   if (!post) {
     return (
       <ScrollScreen header={header}>
         <OfflineBanner />
         {error ? (
-          <ErrorState error={error} onRetry={() => Promise.all([refetch(), comments.refetch()])} />
+          <ErrorState error={error} onRetry={refetchThread} />
         ) : (
           <SkeletonList count={2}>
             <PostSkeleton />
@@ -45,9 +59,13 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const kind = post.groupId ? 'answer' : 'comment';
   const isAsker = kind === 'answer' && post.author.id === accountId;
   return (
-    <ComposerScreen header={header} composer={<CommentComposer post={post} />}>
+    <ComposerScreen
+      header={header}
+      composer={<CommentComposer post={post} onSent={setSentCommentId} />}
+    >
       <PagedList
-        query={{ ...comments, refetch: () => Promise.all([refetch(), comments.refetch()]) }}
+        ref={listRef}
+        query={{ ...comments, refetch: refetchThread }}
         getKey={({ id }) => id}
         bottomPadding={0}
         header={

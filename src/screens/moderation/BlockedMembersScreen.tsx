@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBlockedMemberPagesInfiniteQuery } from '../../api/communityEndpoints';
-import { ShieldIllustration } from '../../components/community/illustrations';
 import { describeMember, getMemberName } from '../../components/community/memberText';
+import { ShieldIllustration } from '../../components/moderation/ShieldIllustration';
 import { Avatar } from '../../components/ui/Avatar';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -17,13 +17,14 @@ import { useIsOnline } from '../../hooks/useStore';
 
 export function BlockedMembersScreen() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const query = useBlockedMemberPagesInfiniteQuery();
   return (
     <Screen header={<StackHeader title={t('community.block.list')} />}>
       <PagedList
         query={query}
         getKey={({ id }) => id}
-        header={<OfflineBanner />}
+        header={!isOnline && <OfflineBanner />}
         renderItem={(member) => <BlockedMemberCard member={member} />}
         empty={
           <EmptyState

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNotificationPagesInfiniteQuery } from '../../api/communityEndpoints';
-import { BellIllustration } from '../../components/community/illustrations';
+import { BellIllustration } from '../../components/notifications/BellIllustration';
 import { NotificationContent } from '../../components/notifications/NotificationContent';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';

@@ -44,6 +44,7 @@ export function DataDeletionScreen() {
   const [submit, isSubmitting] = useSubmit(form, async (deletionConfirmation) => {
     await createRequest({ deletionConfirmation }).unwrap();
     form.reset();
+    toast.showSuccess(t('settings.deletion.requested'));
   });
   const [cancel, isCancelling] = useAction(async () => {
     await cancelRequest().unwrap();

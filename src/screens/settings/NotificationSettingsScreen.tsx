@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NOTIFICATION_APPEARANCES } from '../../components/notifications/NotificationContent';
+import { NOTIFICATION_APPEARANCES } from '../../components/notifications/appearances';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { StackHeader } from '../../components/ui/Header';
 import { RowGroup } from '../../components/ui/ListRow';
@@ -8,12 +7,8 @@ import { PendingScreen } from '../../components/ui/PendingScreen';
 import { ScrollScreen } from '../../components/ui/Screen';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
-import {
-  useGetNotificationSettingsQuery,
-  useSetNotificationSettingsMutation,
-  type NotificationType,
-} from '../../generated/api';
-import { useAction } from '../../hooks/useAction';
+import { type NotificationType } from '../../generated/api';
+import { useNotificationSettings } from '../../hooks/settings/useNotificationSettings';
 import { useIsOnline } from '../../hooks/useStore';
 
 const TYPES = Object.keys(NOTIFICATION_APPEARANCES) as NotificationType[];
@@ -21,24 +16,7 @@ const TYPES = Object.keys(NOTIFICATION_APPEARANCES) as NotificationType[];
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const query = useGetNotificationSettingsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [saveSettings] = useSetNotificationSettingsMutation();
-  // Shown at once, and dropped if the server refuses it.
-  const [chosenTypes, setChosenTypes] = useState<NotificationType[] | null>(null);
-  const disabledTypes = chosenTypes ?? query.data?.disabledTypes ?? [];
-
-  const [switchType] = useAction(async (type: NotificationType, isOn: boolean) => {
-    const nextTypes = isOn
-      ? disabledTypes.filter((entry) => entry !== type)
-      : [...disabledTypes, type];
-    setChosenTypes(nextTypes);
-    try {
-      await saveSettings({ notificationSettings: { disabledTypes: nextTypes } }).unwrap();
-    } catch (error) {
-      setChosenTypes(chosenTypes);
-      throw error;
-    }
-  });
+  const { query, disabledTypes, switchType } = useNotificationSettings();
 
   if (!query.data) return <PendingScreen title={t('settings.notifications.title')} query={query} />;
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { rejectionSchema } from '../../domain/staff';
+import { rejectionSchema } from '../../domain/staff/forms';
 import { MAX_NOTE_LENGTH } from '../../domain/villas/forms';
 import { useRejectCoordinatorApplicationMutation } from '../../generated/api';
 import type { ScreenProps } from '../../navigation/types';

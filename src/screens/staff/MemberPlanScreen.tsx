@@ -9,7 +9,7 @@ import { OptionList } from '../../components/ui/OptionSheet';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { Text } from '../../components/ui/Text';
 import { getSchoolYearRange, getYear, toDateString } from '../../domain/dates';
-import { PLAN_STATUSES, planSchema } from '../../domain/staff';
+import { PLAN_STATUSES, planSchema } from '../../domain/staff/forms';
 import { useSetMemberPlanMutation } from '../../generated/api';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';

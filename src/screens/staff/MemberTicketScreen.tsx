@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { STAFF_QUERY_OPTIONS } from '../../api/staffEndpoints';
 import { getMemberName } from '../../components/community/memberText';
-import { QUEUE_OPTIONS } from '../../components/staff/QueueList';
 import { TicketThread } from '../../components/support/TicketThread';
 import { Avatar } from '../../components/ui/Avatar';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function MemberTicketScreen({ navigation, route }: ScreenProps<'MemberTicket'>) {
   const { t } = useTranslation();
   const id = route.params.ticketId;
-  const query = useGetMemberTicketQuery({ id }, QUEUE_OPTIONS);
+  const query = useGetMemberTicketQuery({ id }, STAFF_QUERY_OPTIONS);
   const [sendReply] = useReplyToMemberTicketMutation();
   const [closeTicket] = useCloseMemberTicketMutation();
   const ticket = query.currentData;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { STAFF_QUERY_OPTIONS } from '../../api/staffEndpoints';
 import { ActionLog } from '../../components/staff/ActionLog';
 import { ApplicationQueue } from '../../components/staff/ApplicationQueue';
 import { DeletionQueue } from '../../components/staff/DeletionQueue';
 import { MemberSearch } from '../../components/staff/MemberSearch';
-import { QUEUE_OPTIONS } from '../../components/staff/QueueList';
 import { ReportQueue } from '../../components/staff/ReportQueue';
 import { TicketQueue } from '../../components/staff/TicketQueue';
 import { OfflineBanner } from '../../components/ui/Banner';
@@ -27,7 +27,7 @@ type SectionName = keyof typeof SECTIONS;
 export function StaffConsoleScreen() {
   const { t } = useTranslation();
   const [sectionName, setSectionName] = useState<SectionName>('tickets');
-  const countsQuery = useGetQueueCountsQuery(undefined, QUEUE_OPTIONS);
+  const countsQuery = useGetQueueCountsQuery(undefined, STAFF_QUERY_OPTIONS);
   const counts: Partial<Record<SectionName, number>> = countsQuery.data ?? {};
   const Section = SECTIONS[sectionName];
 

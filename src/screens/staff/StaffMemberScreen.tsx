@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { describeMember, getMemberName } from '../../components/community/memberText';
-import { QUEUE_OPTIONS } from '../../components/staff/QueueList';
-import { Avatar } from '../../components/ui/Avatar';
+import { classifyFailure } from '../../api/failures';
+import { STAFF_QUERY_OPTIONS } from '../../api/staffEndpoints';
+import { describeMember } from '../../components/community/memberText';
+import { IdentityCard } from '../../components/settings/IdentityCard';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
-import { HeroCard } from '../../components/ui/HeroCard';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { PendingScreen } from '../../components/ui/PendingScreen';
 import { ScrollScreen } from '../../components/ui/Screen';
-import { Column, Row } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
 import { useToast } from '../../components/ui/Toast';
 import {
   useGetMemberEntitlementsQuery,
@@ -29,8 +27,8 @@ export function StaffMemberScreen({ navigation, route }: ScreenProps<'StaffMembe
   const { format } = useDateFormatter();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const query = useGetStaffMemberQuery({ id }, QUEUE_OPTIONS);
-  const lessonCount = useGetMemberEntitlementsQuery({ id }, QUEUE_OPTIONS).currentData
+  const query = useGetStaffMemberQuery({ id }, STAFF_QUERY_OPTIONS);
+  const lessonCount = useGetMemberEntitlementsQuery({ id }, STAFF_QUERY_OPTIONS).currentData
     ?.libraryItemIds.length;
   const suspendMember = useSuspension();
   const [reinstateMember] = useReinstateMemberMutation();
@@ -40,7 +38,9 @@ export function StaffMemberScreen({ navigation, route }: ScreenProps<'StaffMembe
   });
 
   const member = query.currentData;
-  if (!member) return <PendingScreen title={t('auth.roles.member')} query={query} />;
+  if (!member || classifyFailure(query.error).status === 404) {
+    return <PendingScreen title={t('auth.roles.member')} query={query} />;
+  }
   const planParts = [
     t(`auth.planStatuses.${member.planStatus}`),
     member.planEndsAt && format(member.planEndsAt, 'shortDate'),
@@ -49,19 +49,11 @@ export function StaffMemberScreen({ navigation, route }: ScreenProps<'StaffMembe
   return (
     <ScrollScreen header={<StackHeader title={t('auth.roles.member')} />}>
       <OfflineBanner />
-      <HeroCard>
-        <Row gap={14}>
-          <Avatar name={member.displayName} size={54} tone="primary" />
-          <Column fills gap={2}>
-            <Text variant="stackTitle" color="onBrand">
-              {getMemberName(member, t)}
-            </Text>
-            <Text variant="metadata" color="onBrandSecondary" selectable>
-              {[member.email, describeMember(member, t)].filter(Boolean).join('\n')}
-            </Text>
-          </Column>
-        </Row>
-      </HeroCard>
+      <IdentityCard
+        displayName={member.displayName}
+        fallbackName={t('community.unnamedMember')}
+        details={[member.email, describeMember(member, t)].filter(Boolean).join('\n')}
+      />
       {member.isSuspended && (
         <Banner tone="danger" icon="ban" message={t('staff.suspension.banner')} />
       )}

@@ -1,32 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TOPIC_APPEARANCES } from '../../components/support/TicketCard';
+import { listTopicOptions } from '../../components/support/topics';
 import { Field } from '../../components/ui/Field';
 import { OptionList } from '../../components/ui/OptionSheet';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { TextField } from '../../components/ui/TextField';
 import { APP_VERSION } from '../../config/version';
-import { MAX_TICKET_MESSAGE_LENGTH, TICKET_TOPICS, ticketSchema } from '../../domain/support';
+import { MAX_TICKET_MESSAGE_LENGTH, ticketSchema } from '../../domain/support';
 import { useCreateTicketMutation } from '../../generated/api';
 import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
 import { selectUnsentChangeCount } from '../../store/queueSelectors';
 
-export function NewTicketScreen() {
+export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
   const { t } = useTranslation();
   const unsentChangeCount = useAppSelector(selectUnsentChangeCount);
   const [createTicket] = useCreateTicketMutation();
   const { getId } = useIdempotencyId();
   const form = useForm({
     resolver: zodResolver(ticketSchema),
-    defaultValues: { topic: null, text: '' },
+    defaultValues: { topic: route.params?.topic ?? null, text: route.params?.text ?? '' },
   });
-  const topicOptions = TICKET_TOPICS.map((topic) => ({
-    value: topic,
-    label: t(`support.topics.${topic}`),
-    ...TOPIC_APPEARANCES[topic],
-  }));
 
   return (
     <ServerFormScreen
@@ -45,7 +41,11 @@ export function NewTicketScreen() {
         name="topic"
         render={({ field, fieldState }) => (
           <Field label={t('support.topic')} errorCode={fieldState.error?.message}>
-            <OptionList options={topicOptions} value={field.value} onSelect={field.onChange} />
+            <OptionList
+              options={listTopicOptions(t)}
+              value={field.value}
+              onSelect={field.onChange}
+            />
           </Field>
         )}
       />

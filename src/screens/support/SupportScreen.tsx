@@ -26,6 +26,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>) {
             onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
           />
         )}
+        bottomPadding={0}
         header={!isOnline && <OfflineBanner />}
         empty={
           <EmptyState

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RegionField } from '../../components/regions/RegionField';
@@ -12,7 +13,7 @@ import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { VillaIllustration } from '../../components/villas/VillaIllustration';
-import { MAX_NAME_LENGTH } from '../../config/limits';
+import { VillaTextFields } from '../../components/villas/VillaTextFields';
 import { findRegionChoice } from '../../domain/regions';
 import { applicationSchema, MAX_DESCRIPTION_LENGTH } from '../../domain/villas/forms';
 import {
@@ -28,19 +29,23 @@ export function CoordinatorApplicationScreen({
 }: ScreenProps<'CoordinatorApplication'>) {
   const { t } = useTranslation();
   const query = useGetOwnVillasQuery(undefined, { refetchOnMountOrArgChange: true });
-  if (!query.data) return <PendingScreen title={t('villas.application.title')} query={query} />;
+  const application = query.data?.application;
+  // An approval is shown only to a member who was waiting for it. Otherwise they can apply again.
+  const [wasPending, setWasPending] = useState(false);
+  if (application?.status === 'pending' && !wasPending) setWasPending(true);
 
-  const { application } = query.data;
-  if (application?.status !== 'pending') {
-    const rejected = application?.status === 'rejected' ? application : null;
-    return <ApplicationForm key={rejected?.id} rejected={rejected} />;
+  if (!query.data) return <PendingScreen title={t('villas.application.title')} query={query} />;
+  if (application?.status === 'rejected') {
+    return <ApplicationForm key={application.id} rejected={application} />;
   }
+  if (!application || !wasPending) return <ApplicationForm rejected={null} />;
+
   return (
     <ScrollScreen header={<StackHeader title={t('villas.application.title')} />}>
       <EmptyState
         illustration={<VillaIllustration />}
-        title={t('villas.application.pending')}
-        message={t('villas.application.pendingMessage', {
+        title={t(`villas.application.${application.status}`)}
+        message={t(`villas.application.${application.status}Message`, {
           name: application.proposedName,
           region: application.region,
         })}
@@ -90,22 +95,11 @@ function ApplicationForm({ rejected }: { rejected: CoordinatorApplication | null
         <Text color="secondaryText">{t('villas.application.message')}</Text>
       )}
       <RegionField control={control} name="region" />
-      <TextField
-        control={control}
-        name="proposedName"
-        label={t('villas.application.name')}
-        lengthLimit={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('description')}
-      />
-      <TextField
-        control={control}
-        name="description"
-        label={t('villas.form.description')}
-        hint={t('villas.form.descriptionHint')}
-        lengthLimit={MAX_DESCRIPTION_LENGTH}
-        multiline
+      <VillaTextFields
+        form={form}
+        nameField="proposedName"
+        nameLabel={t('villas.application.name')}
+        descriptionField="description"
       />
       <TextField
         control={control}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useJoinRequestsInfiniteQuery } from '../../api/villaEndpoints';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { NotFoundState } from '../../components/ui/EmptyState';
@@ -16,6 +17,7 @@ import { MeetingManager } from '../../components/villas/MeetingManager';
 import { MemberManager } from '../../components/villas/MemberManager';
 import { useCloseVillaMutation, useGetVillaQuery } from '../../generated/api';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useIsOnline } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 
 const SECTIONS = ['requests', 'meetings', 'members'] as const;
@@ -23,11 +25,14 @@ const SECTIONS = ['requests', 'meetings', 'members'] as const;
 export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'CoordinatorPanel'>) {
   const { villaId } = route.params;
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const runConfirmed = useConfirmedAction();
   const [closeVilla] = useCloseVillaMutation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('requests');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const query = useGetVillaQuery({ id: villaId });
+  const query = useGetVillaQuery({ id: villaId }, { refetchOnMountOrArgChange: true });
+  const requestPages = useJoinRequestsInfiniteQuery(villaId).currentData?.pages;
+  const requestCount = requestPages?.flatMap((page) => page.items).length;
   const villa = query.currentData;
   const title = t('villas.panel.title');
 
@@ -50,7 +55,7 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
       successMessage: t('villas.closed.title', { name }),
       perform: async () => {
         await closeVilla({ id: villaId }).unwrap();
-        navigation.popTo('Villas');
+        if (navigation.isFocused()) navigation.popTo('Villas');
       },
     });
   }
@@ -83,7 +88,11 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
           </Column>
         </HeroCard>
         <SegmentedControl
-          segments={SECTIONS.map((value) => ({ value, label: t(`villas.panel.${value}`) }))}
+          segments={SECTIONS.map((value) => ({
+            value,
+            label: t(`villas.panel.${value}`),
+            count: value === 'requests' ? requestCount : 0,
+          }))}
           value={section}
           onChange={setSection}
         />
@@ -104,6 +113,7 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
             label: t('villas.close.action'),
             icon: 'close-circle',
             isDestructive: true,
+            isDisabled: !isOnline,
             onPress: confirmClosing,
           },
         ]}

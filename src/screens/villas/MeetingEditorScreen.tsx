@@ -22,7 +22,7 @@ import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MeetingEditorScreen({ route }: ScreenProps<'MeetingEditor'>) {
-  const { villaId, meeting } = route.params;
+  const { villaId, meeting, lastAddress = '' } = route.params;
   const { t } = useTranslation();
   const today = useToday();
   const [putMeeting] = usePutMeetingMutation();
@@ -30,7 +30,7 @@ export function MeetingEditorScreen({ route }: ScreenProps<'MeetingEditor'>) {
   const start = meeting ? splitInstant(meeting.startsAt) : { date: null, time: '09:00' };
   const form = useForm({
     resolver: zodResolver(meetingSchema),
-    defaultValues: { title: '', address: '', notes: '', ...meeting?.details, ...start },
+    defaultValues: { title: '', address: lastAddress, notes: '', ...meeting?.details, ...start },
   });
   const { control } = form;
 

@@ -6,10 +6,9 @@ import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Field } from '../../components/ui/Field';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
 import { Column } from '../../components/ui/Stack';
-import { TextField } from '../../components/ui/TextField';
 import { MapCard } from '../../components/villas/MapCard';
-import { MAX_NAME_LENGTH } from '../../config/limits';
-import { AREA_RADII_KM, MAX_DESCRIPTION_LENGTH, villaSchema } from '../../domain/villas/forms';
+import { VillaTextFields } from '../../components/villas/VillaTextFields';
+import { AREA_RADII_KM, villaSchema } from '../../domain/villas/forms';
 import { roundPosition } from '../../domain/villas/geo';
 import { useUpdateVillaMutation, type GeoPoint } from '../../generated/api';
 import { useServices } from '../../hooks/useRuntime';
@@ -49,21 +48,11 @@ export function VillaEditorScreen({ route }: ScreenProps<'VillaEditor'>) {
         updateVilla({ id: villa.id, villaUpdate: { ...fields, regionId: region.id } }).unwrap()
       }
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('villas.form.name')}
-        lengthLimit={MAX_NAME_LENGTH}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('description')}
-      />
-      <TextField
-        control={control}
-        name="description"
-        label={t('villas.form.description')}
-        hint={t('villas.form.descriptionHint')}
-        lengthLimit={MAX_DESCRIPTION_LENGTH}
-        multiline
+      <VillaTextFields
+        form={form}
+        nameField="name"
+        nameLabel={t('villas.form.name')}
+        descriptionField="description"
       />
       <RegionField control={control} name="region" onSelect={(region) => moveArea(region.geo)} />
       <Field label={t('villas.meetingArea')} hint={t('villas.form.areaHint')}>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { runAndSettle } from '../../../dev/testing/communityScreen';
 import {
   advanceTime,
   createTestApp,
@@ -42,4 +43,20 @@ test('location that is switched off falls back to the region', async () => {
   await openVillas({ permission: 'granted', getPosition: () => Promise.reject(new Error('Off')) });
 
   expect(await screen.findByText('Centre of Londrina, PR')).toBeOnTheScreen();
+});
+
+test('an application that is approved while it is open does not turn into an empty form', async () => {
+  const { api, services } = await openVillas({});
+  const application = { id: 'application', proposedName: 'Villa Ipê', region: 'Londrina, PR' };
+  const serveStatus = (status) =>
+    api.on('GET /me/villas', () => ({ items: [], application: { ...application, status } }));
+  serveStatus('pending');
+  await runAndSettle(() => services.socket.setReachable(true));
+  await pressControl(/Application pending/);
+  await screen.findByText(/The team is reading your application/);
+
+  serveStatus('approved');
+  await runAndSettle(() => services.socket.setReachable(true));
+
+  expect(screen.getByText('Application approved')).toBeOnTheScreen();
 });
