@@ -22,6 +22,7 @@ from candeia.errors import (
 from candeia.jobs import create_celery
 from candeia.rate_limits import limiter
 from candeia.realtime.connections import init_sockets
+from candeia.routing import ApiRequest
 from candeia.services import REDIS_TIMEOUTS, Services
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -42,6 +43,7 @@ def create_api() -> OpenAPI:
         ),
         doc_ui=False,
     )
+    app.request_class = ApiRequest
     # An empty path parameter answers 404, not a redirect to another route.
     app.url_map.merge_slashes = False
     register_blueprints(app)

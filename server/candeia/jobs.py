@@ -19,6 +19,7 @@ retrying_task = shared_task(
 )
 
 BEAT_SCHEDULE = {
+    "drain-outbox": {"task": "candeia.mail.tasks.drain_outbox", "schedule": crontab(minute="*/5")},
     "expire-plans": {"task": "candeia.accounts.tasks.expire_plans", "schedule": crontab(minute=5)},
     "follow-up-deletions": {
         "task": "candeia.privacy.tasks.follow_up_deletions",

@@ -6,7 +6,7 @@ from pydantic_settings import SettingsConfigDict
 from candeia.app import create_app
 from candeia.config import Settings
 from candeia.logs import configure_logging, init_request_logs
-from candeia.mail import SmtpMailer
+from candeia.mail.smtp import SmtpMailer
 from candeia.proxy import init_proxy
 from candeia.services import REDIS_TIMEOUTS, Services
 

@@ -3,7 +3,7 @@ from functools import partial, wraps
 from typing import Any, Protocol, TypeVar, get_type_hints
 from uuid import UUID
 
-from flask import Response
+from flask import Request, Response
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.tag import Tag
 from pydantic import BaseModel
@@ -17,6 +17,12 @@ from candeia.staff.models import StaffActionRow
 View = TypeVar("View", bound=Callable[..., BaseModel | Response | None])
 
 _BINARY_RESPONSE = {"content": {"*/*": {"schema": {"type": "string", "format": "binary"}}}}
+
+
+class ApiRequest(Request):
+    def get_json(self, force: bool = False, silent: bool = False, cache: bool = True) -> Any:
+        """Read an absent body as `{}`, so that a model with no required field accepts it."""
+        return super().get_json(force, silent, cache) if self.get_data() else {}
 
 
 class RouteDecorator(Protocol):

@@ -28,6 +28,12 @@ class RequestModel(ApiModel):
     model_config = ConfigDict(extra="forbid", from_attributes=False)
 
 
+class OptionalRequestModel(RequestModel):
+    """A request body with no required field, which the OpenAPI document marks as optional."""
+
+    model_config = ConfigDict(openapi_extra={"required": False})  # type: ignore[typeddict-unknown-key]
+
+
 class QueryModel(ApiModel):
     """Query string or form parameters."""
 

@@ -144,3 +144,13 @@ def test_operation_answers_as_documented(operation_id, member, other_member, sta
 
     send_valid_request()
     send_invalid_request()
+
+
+def test_body_is_documented_as_required_only_if_a_field_is():
+    for _, _, operation in OPERATIONS.values():
+        for content in operation.get("requestBody", {}).get("content", {}).values():
+            has_required_field = "required" in resolve_references(content["schema"])
+
+            assert operation["requestBody"]["required"] is has_required_field, operation[
+                "operationId"
+            ]

@@ -8,10 +8,10 @@ from candeia.accounts.models import Role, User
 from candeia.accounts.schemas import MemberSearchQuery, StaffMember, StaffMemberPage
 from candeia.accounts.sessions import revoke_all_sessions
 from candeia.clock import get_current_time
-from candeia.community.members import get_region_label
 from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
 from candeia.pagination import paginate_rows
+from candeia.regions.service import get_region_label
 from candeia.text import fold_text
 
 

@@ -11,7 +11,14 @@ from candeia.accounts.models import PlanStatus, Role
 from candeia.pagination import Page, PageQuery
 from candeia.regions.schemas import GeoPoint
 from candeia.regions.service import RegionId
-from candeia.schemas import ApiModel, Language, Line, RequestModel, check_characters
+from candeia.schemas import (
+    ApiModel,
+    Language,
+    Line,
+    OptionalRequestModel,
+    RequestModel,
+    check_characters,
+)
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
@@ -97,7 +104,7 @@ class Account(ApiModel):
     created_at: datetime
 
 
-class AccountUpdate(RequestModel):
+class AccountUpdate(OptionalRequestModel):
     """An omitted field keeps its value. Only `regionId` and `pushToken` can be set to null."""
 
     display_name: Line | None = Field(None, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)

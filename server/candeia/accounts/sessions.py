@@ -18,9 +18,18 @@ def authenticate_user(email: str, password: str) -> User:
     if user is None:
         # Costs as much as a check, so the response time does not reveal which emails exist.
         hash_password(password)
-    elif verify_password(user.password_hash, password):
+    elif verify_password(user.password_hash, password) and _lock_password(user):
         return user
     raise ApiError(401, "invalid_credentials", "email and password do not match an account")
+
+
+def _lock_password(user: User) -> bool:
+    """Return False if the password changed since `user` was read.
+
+    A later change waits for the lock, and so revokes the session that this transaction creates.
+    """
+    statement = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+    return db.session.scalar(statement.with_for_update(read=True)) is not None
 
 
 def create_session(user: User) -> TokenPair:

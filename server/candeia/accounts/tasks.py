@@ -8,12 +8,15 @@ from candeia.clock import get_publisher_date
 from candeia.config import get_settings
 from candeia.database import commit_transaction, db
 from candeia.jobs import retrying_task
-from candeia.mail import MailContent, send_mail
+from candeia.mail.messages import MailContent, send_mail
 
 
 @retrying_task
 def send_reset_mail(email: str) -> None:
-    """Look the address up here, so the request is the same for known and unknown addresses."""
+    """Look the address up here, so the request is the same for known and unknown addresses.
+
+    It bypasses the outbox, which would store the token.
+    """
     user = db.session.scalar(select(User).where(User.email == email))
     if user is None:
         return

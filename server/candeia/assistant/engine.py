@@ -19,6 +19,7 @@ from candeia.config import get_settings
 from candeia.database import db
 from candeia.library.index import OwnedLibrary, load_owned_library
 from candeia.library.terms import detect_language, split_words
+from candeia.records.schemas import MAX_BODY_LENGTH
 from candeia.schemas import Language
 
 
@@ -54,6 +55,8 @@ def _compose_draft(
     body = tidy_account(account, language, child_names)
     if not split_words(body):
         return Reply(WORDING[language].nothing_to_draft)
+    if len(body) > MAX_BODY_LENGTH:
+        body = account
     classifier = load_classifier(library.index)
     subject = classifier.predict_subject(body, language, child_names)
     title = build_title(

@@ -68,6 +68,15 @@ def delete_history(owner_id: UUID, mode: AssistantMode) -> None:
     )
 
 
+def delete_exchange(message_id: UUID) -> None:
+    """Delete a reply together with its request."""
+    reply = db.session.get(AssistantMessage, message_id)
+    if reply is not None:
+        db.session.execute(
+            delete(AssistantMessage).filter_by(owner_id=reply.owner_id, request_id=reply.request_id)
+        )
+
+
 def _select_messages(owner_id: UUID, role: AssistantRole) -> Select[AssistantMessage]:
     return select(AssistantMessage).where(
         AssistantMessage.owner_id == owner_id, AssistantMessage.role == role

@@ -15,10 +15,12 @@ from candeia.community.visibility import (
 )
 from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
-from candeia.moderation.rate_limits import COMMENT_LIMIT, check_member_rate_limit
 from candeia.notifications.models import NotificationRow, NotificationType
 from candeia.notifications.service import build_excerpt, create_notification, delete_notifications
 from candeia.pagination import PageQuery, paginate_rows
+from candeia.rate_limits import check_member_rate_limit
+
+COMMENT_LIMIT = "60/minute;600/hour"
 
 
 def list_comments(viewer_id: UUID, post_id: UUID, query: PageQuery) -> CommentPage:

@@ -7,13 +7,13 @@ from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, null, selec
 from sqlalchemy.orm import Bundle
 
 from candeia.accounts.models import User
-from candeia.community.members import get_region_label
 from candeia.community.models import CommentRow, PostLike, PostRow
 from candeia.community.schemas import Post, PostPage, PostQuery
 from candeia.community.visibility import is_comment_visible, is_post_visible
 from candeia.database import db
 from candeia.errors import NotFoundError
 from candeia.pagination import paginate_rows
+from candeia.regions.service import get_region_label
 from candeia.text import fold_text
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid())

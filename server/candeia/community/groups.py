@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from candeia.community.models import GroupMembership, GroupRow
@@ -16,7 +16,7 @@ def list_groups(user_id: UUID) -> list[Group]:
         GroupRow.topic,
         GroupRow.name,
         GroupRow.description,
-        select(func.count()).where(is_in_group).label("member_count"),
+        GroupRow.member_count,
         exists().where(is_in_group, GroupMembership.user_id == user_id).label("is_member"),
     ).order_by(GroupRow.position)
     return [Group.model_validate(row) for row in db.session.execute(statement)]

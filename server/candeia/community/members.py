@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from candeia.accounts.models import Role, User
-from candeia.regions.service import find_region
+from candeia.regions.service import get_region_label
 from candeia.schemas import ApiModel
 
 
@@ -14,11 +14,6 @@ class MemberSummary(ApiModel):
     display_name: str
     region: str | None
     role: Role
-
-
-def get_region_label(region_id: str | None) -> str | None:
-    region = find_region(region_id)
-    return region.label if region else None
 
 
 def describe_member(user: User) -> MemberSummary:

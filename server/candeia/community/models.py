@@ -31,6 +31,8 @@ class GroupRow(Base):
     position: Mapped[int]
     name: Mapped[dict[str, str]] = mapped_column(JSONB)
     description: Mapped[dict[str, str]] = mapped_column(JSONB)
+    # Kept by triggers on `group_memberships`, which also see a deleted account's cascade.
+    member_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class GroupMembership(Base):

@@ -13,10 +13,12 @@ from candeia.community.visibility import load_visible_post
 from candeia.database import db
 from candeia.errors import ApiError, FieldError, NotFoundError
 from candeia.media.service import retain_owned_paths
-from candeia.moderation.rate_limits import POST_LIMIT, check_member_rate_limit
 from candeia.notifications.models import NotificationRow, NotificationType
 from candeia.notifications.service import build_excerpt, create_notification, delete_notifications
+from candeia.rate_limits import check_member_rate_limit
 from candeia.text import fold_text
+
+POST_LIMIT = "30/minute;300/hour"
 
 
 def build_post_path(post_id: UUID) -> str:

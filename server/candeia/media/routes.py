@@ -6,8 +6,10 @@ from candeia.media import service
 from candeia.media.schemas import MediaPath, MediaQuery, MediaUpload, UploadedMedia
 from candeia.media.storage import get_photo_file
 from candeia.media.visibility import can_view_photo
+from candeia.rate_limits import check_member_rate_limit
 from candeia.routing import ApiBlueprint
 
+UPLOAD_LIMIT = "2000/day"
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = ApiBlueprint("media")
@@ -22,7 +24,9 @@ def check_declared_size() -> None:
 
 @blueprint.post("/media", status=201)
 def upload_media(form: MediaUpload) -> UploadedMedia:
-    return UploadedMedia(path=service.store_photo(get_current_user().id, form.file.stream))
+    owner_id = get_current_user().id
+    check_member_rate_limit(owner_id, "upload", UPLOAD_LIMIT)
+    return UploadedMedia(path=service.store_photo(owner_id, form.file.stream))
 
 
 @blueprint.get("/media/<path>")

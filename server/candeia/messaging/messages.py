@@ -11,12 +11,14 @@ from candeia.errors import ApiError
 from candeia.messaging.conversations import build_conversation_path, load_conversation
 from candeia.messaging.models import ConversationRow, MessageRow
 from candeia.messaging.schemas import Message, MessagePage, MessageQuery, NewMessage
-from candeia.moderation.rate_limits import MESSAGE_LIMIT, check_member_rate_limit
 from candeia.notifications.models import NotificationRow, NotificationType
 from candeia.notifications.service import build_excerpt, create_notification, delete_notifications
 from candeia.notifications.unread import emit_unread_counts
 from candeia.pagination import paginate_rows
+from candeia.rate_limits import check_member_rate_limit
 from candeia.realtime.events import emit_after_commit
+
+MESSAGE_LIMIT = "120/minute;2000/hour"
 
 
 def list_messages(member_id: UUID, conversation_id: UUID, query: MessageQuery) -> MessagePage:

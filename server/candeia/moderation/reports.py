@@ -1,26 +1,25 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from candeia.assistant.models import AssistantMessage, AssistantRole
 from candeia.clock import get_current_time
-from candeia.community.comments import delete_comment
 from candeia.community.models import PostRow
-from candeia.community.posts import build_post_path, delete_post
+from candeia.community.posts import build_post_path
 from candeia.community.visibility import load_visible_comment, load_visible_post
 from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
-from candeia.messaging.messages import delete_message
 from candeia.messaging.models import MessageRow
 from candeia.moderation.models import ReportRow, ReportStatus, ReportTargetType
-from candeia.moderation.rate_limits import REPORT_LIMIT, check_member_rate_limit
 from candeia.moderation.schemas import NewReport
 from candeia.notifications.models import NotificationType
 from candeia.notifications.service import create_notification
+from candeia.rate_limits import check_member_rate_limit
 from candeia.staff.alerts import StaffAlert, alert_staff
 
+REPORT_LIMIT = "30/minute;200/hour"
 HIDING_REPORT_COUNT = 3
 
 
@@ -54,32 +53,6 @@ def create_report(reporter_id: UUID, report: NewReport) -> ReportRow:
     ).one()
 
 
-def restore_target(target_type: ReportTargetType, target_id: UUID) -> None:
-    """A reviewer's decision: resolve the open reports, and show a hidden post again."""
-    if target_type is ReportTargetType.POST:
-        post = db.session.get(PostRow, target_id, with_for_update=True)
-        if post is not None and post.hidden_at is not None:
-            post.hidden_at = None
-            _notify_author(post.author_id, "post_restored", build_post_path(post.id))
-    _resolve_reports(target_type, target_id)
-
-
-def remove_target(target_type: ReportTargetType, target_id: UUID) -> None:
-    """A reviewer's decision: delete the target, resolve its open reports and tell its author."""
-    match target_type:
-        case ReportTargetType.POST:
-            delete_post(target_id)
-        case ReportTargetType.COMMENT:
-            delete_comment(target_id)
-        case ReportTargetType.MESSAGE:
-            delete_message(target_id)
-        case ReportTargetType.ASSISTANT_MESSAGE:
-            db.session.execute(delete(AssistantMessage).filter_by(id=target_id))
-    author_id = _resolve_reports(target_type, target_id)
-    if author_id is not None:
-        _notify_author(author_id, "content_removed", "/notifications")
-
-
 def _load_target(reporter_id: UUID, target_type: ReportTargetType, target_id: UUID) -> Target:
     """A member can report only what they can see."""
     match target_type:
@@ -96,11 +69,12 @@ def _load_target(reporter_id: UUID, target_type: ReportTargetType, target_id: UU
         case ReportTargetType.ASSISTANT_MESSAGE:
             reply = db.session.get(AssistantMessage, target_id)
             if reply and reply.owner_id == reporter_id and reply.role is AssistantRole.ASSISTANT:
-                return Target(None, reply.text)
+                draft_texts = [reply.draft["title"], reply.draft["body"]] if reply.draft else []
+                return Target(None, "\n\n".join([reply.text, *draft_texts]))
     raise NotFoundError(target_type, target_id)
 
 
-def _is_open_report(target_type: ReportTargetType, target_id: UUID) -> ColumnElement[bool]:
+def is_open_report(target_type: ReportTargetType, target_id: UUID) -> ColumnElement[bool]:
     return and_(
         ReportRow.target_type == target_type,
         ReportRow.target_id == target_id,
@@ -110,23 +84,13 @@ def _is_open_report(target_type: ReportTargetType, target_id: UUID) -> ColumnEle
 
 def _hide_post_if_reported_enough(post_id: UUID) -> None:
     """The caller holds the post's row lock, so concurrent reports are counted in turn."""
-    open_reports = select(func.count()).where(_is_open_report(ReportTargetType.POST, post_id))
+    open_reports = select(func.count()).where(is_open_report(ReportTargetType.POST, post_id))
     if db.session.scalars(open_reports).one() >= HIDING_REPORT_COUNT:
         post = db.session.get_one(PostRow, post_id)
         post.hidden_at = get_current_time()
-        _notify_author(post.author_id, "post_hidden", build_post_path(post_id))
+        notify_author(post.author_id, "post_hidden", build_post_path(post_id))
         alert_staff(StaffAlert.POST_HIDDEN)
 
 
-def _resolve_reports(target_type: ReportTargetType, target_id: UUID) -> UUID | None:
-    """Return the target's author, or None if it has none or no report was open."""
-    return db.session.scalar(
-        update(ReportRow)
-        .where(_is_open_report(target_type, target_id))
-        .values(status=ReportStatus.RESOLVED, resolved_at=get_current_time())
-        .returning(ReportRow.target_author_id)
-    )
-
-
-def _notify_author(author_id: UUID, event: str, target_path: str) -> None:
+def notify_author(author_id: UUID, event: str, target_path: str) -> None:
     create_notification(author_id, NotificationType.SUPPORT, target_path, data={"event": event})

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from candeia.accounts.models import User
@@ -20,6 +20,7 @@ class DeletionRequestRow(Base):
     """Outlives its account, with only its dates and status."""
 
     __tablename__ = "deletion_requests"
+    __table_args__ = (Index(None, "status", "requested_at", "id"),)
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID | None] = mapped_column(

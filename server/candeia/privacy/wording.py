@@ -18,7 +18,7 @@ DELETION_WORDING = {
         "invalid_credentials": "The email or the password is not right.",
         "rate_limited": "Too many attempts. Please wait a while and try again.",
         "done_title": "Deletion requested",
-        "done_body": "Your account and its data will be deleted by {date:%d/%m/%Y}.",
+        "done_body": "Your account and its data will be deleted by {date.day} {date:%B %Y}.",
     },
     Language.PORTUGUESE: {
         "title": "Pedir a exclusão dos dados",

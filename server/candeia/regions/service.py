@@ -53,6 +53,11 @@ def find_region(region_id: str | None) -> Region | None:
     return _load_regions().get(region_id) if region_id else None
 
 
+def get_region_label(region_id: str | None) -> str | None:
+    region = find_region(region_id)
+    return region.label if region else None
+
+
 def search_regions(query: str) -> list[Region]:
     query_key = _build_search_key(query)
     if not query_key:

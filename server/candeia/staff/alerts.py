@@ -1,15 +1,13 @@
 """Mail to every staff account about work that cannot wait. It holds no member's data."""
 
 from enum import StrEnum
-from functools import partial
-from uuid import UUID
 
 from sqlalchemy import select
 
 from candeia.accounts.models import Role, User
-from candeia.database import db, run_after_commit
-from candeia.jobs import retrying_task
-from candeia.mail import MailContent, send_mail
+from candeia.database import db
+from candeia.mail.messages import MailContent
+from candeia.mail.outbox import queue_mail
 from candeia.schemas import Language
 
 
@@ -39,12 +37,5 @@ _CONTENTS = {
 
 
 def alert_staff(alert: StaffAlert) -> None:
-    for staff_id in db.session.scalars(select(User.id).filter_by(role=Role.STAFF)):
-        run_after_commit(partial(send_alert_mail.delay, str(staff_id), alert))
-
-
-@retrying_task
-def send_alert_mail(staff_id: str, alert: str) -> None:
-    staff = db.session.get(User, UUID(staff_id))
-    if staff is not None:
-        send_mail(staff.email, staff.language, _CONTENTS[StaffAlert(alert), staff.language])
+    for staff in db.session.scalars(select(User).filter_by(role=Role.STAFF)):
+        queue_mail(staff, _CONTENTS[alert, staff.language])

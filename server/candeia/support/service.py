@@ -5,12 +5,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from candeia.accounts.models import User
 from candeia.community.members import describe_member
-from candeia.database import db, run_after_commit
+from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
-from candeia.moderation.rate_limits import check_member_rate_limit
+from candeia.mail.messages import MailContent
+from candeia.mail.outbox import queue_mail
 from candeia.notifications.models import NotificationType
 from candeia.notifications.service import build_excerpt, create_notification
 from candeia.pagination import PageQuery, paginate_rows
+from candeia.rate_limits import check_member_rate_limit
 from candeia.support.models import TicketMessageRow, TicketRow, TicketSender, TicketStatus
 from candeia.support.schemas import (
     NewTicket,
@@ -22,7 +24,7 @@ from candeia.support.schemas import (
     TicketPage,
     TicketQueueQuery,
 )
-from candeia.support.tasks import send_reply_mail
+from candeia.support.wording import REPLY_FOOTERS, REPLY_SUBJECTS
 
 MEMBER_MESSAGE_LIMIT = "60/hour"
 
@@ -62,7 +64,7 @@ def add_staff_reply(ticket: TicketRow, reply: StaffTicketReply) -> None:
     data = {"event": "ticket_answered"}
     path = f"/tickets/{ticket.id}"
     if create_notification(ticket.user_id, NotificationType.SUPPORT, path, data=data):
-        run_after_commit(lambda: send_reply_mail.delay(str(reply.id)))
+        _queue_reply_mail(ticket.user, reply.text)
 
 
 def close_ticket(ticket: TicketRow) -> None:
@@ -102,6 +104,11 @@ def _insert_message(ticket: TicketRow, message: NewTicketMessage, sender: Ticket
     if db.session.get_one(TicketMessageRow, message.id).ticket_id != ticket.id:
         raise ApiError(409, "id_taken", f"id {message.id} belongs to another ticket's message")
     return False
+
+
+def _queue_reply_mail(member: User, text: str) -> None:
+    subject, footer = REPLY_SUBJECTS[member.language], REPLY_FOOTERS[member.language]
+    queue_mail(member, MailContent(subject, [text], footer_paragraphs=[footer]))
 
 
 def _check_not_closed(ticket: TicketRow) -> None:

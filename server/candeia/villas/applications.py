@@ -5,11 +5,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
 from candeia.accounts.models import Role, User
-from candeia.community.members import describe_member, get_region_label
+from candeia.community.members import describe_member
 from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
 from candeia.pagination import PageQuery, paginate_rows
-from candeia.regions.service import get_region
+from candeia.regions.service import get_region, get_region_label
 from candeia.villas.events import VillaEvent
 from candeia.villas.models import ApplicationRow, ApplicationStatus, VillaMemberRow, VillaRow
 from candeia.villas.notices import notify_decision

@@ -8,11 +8,18 @@ from candeia.community.members import describe_member
 from candeia.database import db
 from candeia.errors import ApiError
 from candeia.pagination import PageQuery, paginate_rows
+from candeia.rate_limits import check_member_rate_limit
 from candeia.villas.events import VillaEvent
 from candeia.villas.models import JoinRequestRow, JoinRequestStatus, VillaMemberRow, VillaRow
-from candeia.villas.notices import notify_coordinator, notify_decision
+from candeia.villas.notices import (
+    delete_coordinator_notification,
+    notify_coordinator,
+    notify_decision,
+)
 from candeia.villas.schemas import JoinRequest, JoinRequestPage
 from candeia.villas.service import lock_active_villa
+
+JOIN_REQUEST_LIMIT = "30/day"
 
 
 def create_join_request(member: User, villa_id: UUID, introduction: str) -> JoinRequest:
@@ -26,6 +33,7 @@ def create_join_request(member: User, villa_id: UUID, introduction: str) -> Join
     if previous_status is JoinRequestStatus.PENDING:
         raise ApiError(409, "request_pending", f"a request to villa {villa_id} is pending")
 
+    check_member_rate_limit(member.id, "join-request", JOIN_REQUEST_LIMIT)
     db.session.execute(delete(JoinRequestRow).filter_by(**key))
     request = JoinRequestRow(villa_id=villa_id, user=member, introduction=introduction)
     db.session.add(request)
@@ -40,6 +48,7 @@ def withdraw_join_request(member: User, villa_id: UUID) -> None:
             villa_id=villa_id, user_id=member.id, status=JoinRequestStatus.PENDING
         )
     )
+    delete_coordinator_notification(villa_id, member.id)
 
 
 def list_pending_requests(villa: VillaRow, query: PageQuery) -> JoinRequestPage:

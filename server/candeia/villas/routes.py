@@ -1,9 +1,8 @@
 from candeia.accounts.access import Access, get_current_user
 from candeia.pagination import PageQuery
-from candeia.rate_limits import limiter
 from candeia.routing import ApiBlueprint
 from candeia.schemas import IdPath
-from candeia.villas import applications, join_requests, search, service
+from candeia.villas import applications, join_requests, meetings, search, service
 from candeia.villas.schemas import (
     ApplicationRejection,
     CoordinatorApplication,
@@ -20,8 +19,6 @@ from candeia.villas.schemas import (
     VillaSearchQuery,
     VillaUpdate,
 )
-
-JOIN_REQUEST_LIMIT = "30/day"
 
 blueprint = ApiBlueprint("villas")
 
@@ -59,13 +56,13 @@ def close_villa(path: IdPath) -> None:
 @blueprint.put("/villas/<uuid:id>/meetings/<uuid:item_id>")
 def put_meeting(path: VillaItemPath, body: MeetingFields) -> None:
     villa = service.lock_coordinated_villa(get_current_user(), path.id)
-    service.save_meeting(villa, path.item_id, body)
+    meetings.save_meeting(villa, path.item_id, body)
 
 
 @blueprint.delete("/villas/<uuid:id>/meetings/<uuid:item_id>")
 def cancel_meeting(path: VillaItemPath) -> None:
     villa = service.lock_coordinated_villa(get_current_user(), path.id)
-    service.cancel_meeting(villa, path.item_id)
+    meetings.cancel_meeting(villa, path.item_id)
 
 
 @blueprint.delete("/villas/<uuid:id>/members/<uuid:item_id>")
@@ -75,9 +72,7 @@ def remove_villa_member(path: VillaItemPath) -> None:
 
 @blueprint.post("/villas/<uuid:id>/join-requests", status=201)
 def create_join_request(path: IdPath, body: NewJoinRequest) -> JoinRequest:
-    member = get_current_user()
-    with limiter.shared_limit(JOIN_REQUEST_LIMIT, scope="join", key_func=lambda: str(member.id)):
-        return join_requests.create_join_request(member, path.id, body.introduction)
+    return join_requests.create_join_request(get_current_user(), path.id, body.introduction)
 
 
 @blueprint.delete("/villas/<uuid:id>/join-requests")

@@ -11,7 +11,7 @@ from candeia.community.members import MemberSummary
 from candeia.pagination import Page, PageQuery
 from candeia.regions.schemas import GeoPoint
 from candeia.regions.service import RegionId
-from candeia.schemas import ApiModel, Line, RequestModel, Text
+from candeia.schemas import ApiModel, Line, OptionalRequestModel, RequestModel, Text
 from candeia.villas.models import ApplicationStatus, JoinRequestStatus, VillaStatus
 
 DEFAULT_SEARCH_RADIUS_KM = 50
@@ -127,7 +127,7 @@ class MeetingFields(RequestModel):
         return value
 
 
-class NewJoinRequest(RequestModel):
+class NewJoinRequest(OptionalRequestModel):
     introduction: Text = Field(default="", max_length=MAX_NOTE_LENGTH)
 
 

@@ -9,12 +9,11 @@ from sqlalchemy.orm import Bundle
 
 from candeia.accounts.models import User
 from candeia.clock import get_current_time
-from candeia.community.members import get_region_label
 from candeia.database import db
 from candeia.errors import FieldError, NotFoundError
 from candeia.pagination import paginate_rows
 from candeia.regions.schemas import GeoPoint
-from candeia.regions.service import find_region
+from candeia.regions.service import find_region, get_region_label
 from candeia.villas.models import (
     JoinRequestRow,
     JoinRequestStatus,

@@ -1,14 +1,13 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
 
 from candeia.accounts.models import Role, User
-from candeia.clock import get_current_time
 from candeia.community.members import describe_member
 from candeia.database import db
 from candeia.errors import ApiError, NotFoundError
 from candeia.villas.events import VillaEvent
+from candeia.villas.meetings import list_upcoming_meetings
 from candeia.villas.models import (
     JoinRequestRow,
     JoinRequestStatus,
@@ -19,29 +18,17 @@ from candeia.villas.models import (
 )
 from candeia.villas.notices import notify_decision, notify_members
 from candeia.villas.schemas import (
-    Meeting,
-    MeetingDetails,
-    MeetingFields,
     VillaDetail,
     VillaRelation,
     VillaUpdate,
 )
 from candeia.villas.search import get_summary
 
-# A family on its way to a meeting that has begun still needs the address.
-MEETING_DISPLAY_DURATION = timedelta(hours=6)
-
 
 def describe_villa(viewer: User, villa_id: UUID) -> VillaDetail:
     summary = get_summary(viewer, villa_id)
     villa = db.session.get_one(VillaRow, villa_id)
     is_member = summary.relation in (VillaRelation.MEMBER, VillaRelation.COORDINATOR)
-    earliest_start = get_current_time() - (MEETING_DISPLAY_DURATION if is_member else timedelta())
-    meetings = db.session.scalars(
-        select(MeetingRow)
-        .where(MeetingRow.villa_id == villa_id, MeetingRow.starts_at > earliest_start)
-        .order_by(MeetingRow.starts_at, MeetingRow.id)
-    )
     members_statement = (
         select(User)
         .join(VillaMemberRow)
@@ -54,14 +41,7 @@ def describe_villa(viewer: User, villa_id: UUID) -> VillaDetail:
         description=villa.description,
         status=villa.status,
         coordinator=describe_member(villa.coordinator),
-        meetings=[
-            Meeting(
-                id=meeting.id,
-                starts_at=meeting.starts_at,
-                details=MeetingDetails.model_validate(meeting) if is_member else None,
-            )
-            for meeting in meetings
-        ],
+        meetings=list_upcoming_meetings(villa_id, is_member=is_member),
         members=(
             list(map(describe_member, db.session.scalars(members_statement))) if is_member else None
         ),
@@ -111,26 +91,6 @@ def close_villa(villa: VillaRow) -> None:
         select(has_active_villa)
     ):
         villa.coordinator.role = Role.MEMBER
-
-
-def save_meeting(villa: VillaRow, meeting_id: UUID, fields: MeetingFields) -> None:
-    meeting = db.session.get(MeetingRow, meeting_id)
-    if meeting is None:
-        db.session.add(MeetingRow(id=meeting_id, villa_id=villa.id, **dict(fields)))
-        notify_members(villa, VillaEvent.MEETING_ADDED)
-        return
-    if meeting.villa_id != villa.id:
-        raise NotFoundError("meeting", meeting_id)
-    for field_name, value in fields:
-        setattr(meeting, field_name, value)
-    if db.session.is_modified(meeting):
-        notify_members(villa, VillaEvent.MEETING_CHANGED)
-
-
-def cancel_meeting(villa: VillaRow, meeting_id: UUID) -> None:
-    statement = delete(MeetingRow).filter_by(id=meeting_id, villa_id=villa.id)
-    if db.session.scalar(statement.returning(MeetingRow.id)):
-        notify_members(villa, VillaEvent.MEETING_CANCELLED)
 
 
 def remove_member(caller: User, villa_id: UUID, member_id: UUID) -> None:

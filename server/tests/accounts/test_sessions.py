@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
-from tests.support.clients import PASSWORD, ApiClient, create_member
+from tests.support.clients import PASSWORD, ApiClient, create_member, run_concurrently
 
 
 def sign_up(client, **fields):
@@ -131,3 +131,15 @@ def test_malformed_json_is_a_validation_error(anonymous):
     response = anonymous.post("/auth/signin", data="{", content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (422, "validation_failed")
+
+
+def test_sign_in_fails_when_the_password_changes_during_its_check(monkeypatch, anonymous, member):
+    body = {"currentPassword": PASSWORD, "newPassword": "a new password"}
+
+    def accept_after_change(_password_hash, _password):
+        run_concurrently([lambda: member.put("/me/password", body)])
+        return True
+
+    monkeypatch.setattr("candeia.accounts.sessions.verify_password", accept_after_change)
+
+    assert sign_in(anonymous, member.email).status_code == 401

@@ -90,3 +90,9 @@ def test_tidying_adds_no_word(words):
 @given(text=st.text(min_size=1, max_size=300), mode=st.sampled_from(["record", "question"]))
 def test_no_text_causes_a_server_error(member, text, mode):
     assert member.post("/assistant", {"mode": mode, "text": text}).status_code in (200, 422)
+
+
+def test_account_that_outgrows_a_record_when_respelt_stays_as_typed(member):
+    account = "bc " * 666 + "we"
+
+    assert describe_day(member, account).json["draft"]["body"] == account

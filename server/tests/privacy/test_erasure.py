@@ -1,9 +1,9 @@
 from uuid import uuid4
 
-import pytest
 from sqlalchemy import inspect, text
 
 from candeia.database import db
+from candeia.mail.tasks import send_queued_mail
 from candeia.privacy import tasks
 from tests.support.clients import create_member
 from tests.support.community import (
@@ -23,13 +23,14 @@ from tests.support.entities import (
     push_mutations,
 )
 from tests.support.library import import_illustrated_lesson
-from tests.support.notifications import list_notifications
+from tests.support.notifications import get_unread_counts, list_notifications
+from tests.support.outages import simulate_outage
 from tests.support.photos import upload_photo
 from tests.support.tickets import build_message, create_ticket
 from tests.support.villas import create_meeting, create_villa, join_villa
 
 # Tables that hold nothing of any member. Every other table must be filled by `fill_account`.
-SHARED_TABLES = {"alembic_version", "groups", "library_items", "library_revision", "sync_epoch"}
+SHARED_TABLES = {"alembic_version", "library_items", "library_revision", "sync_epoch"}
 
 
 def dump_tables(app):
@@ -61,7 +62,8 @@ def fill_account(member, other_member, staff, other_post_id, library_item_id):
 
     staff.put(f"/staff/members/{member.id}/entitlements", {"libraryItemIds": [library_item_id]})
     member.post("/assistant", {"id": str(uuid4()), "mode": "record", "text": "We read a fable."})
-    staff.post(f"/staff{create_ticket(member)}/messages", build_message())
+    with simulate_outage(send_queued_mail, "delay"):
+        staff.post(f"/staff{create_ticket(member)}/messages", build_message())
 
     post_id = create_post(member, photoPath=photo_path)
     create_question(member)
@@ -144,10 +146,17 @@ def test_job_is_safe_to_repeat(app, member, staff):
 
 
 def test_job_that_was_never_queued_is_run_by_the_follow_up(app, member, staff):
-    with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(tasks.delete_account, "delay", lambda _request_id: None)
+    with simulate_outage(tasks.delete_account, "delay"):
         delete_account(member, staff)
 
     tasks.follow_up_deletions.delay()
 
     assert member.id not in str(dump_tables(app))
+
+
+def test_recipient_loses_the_unread_messages(member, other_member, staff):
+    send_message(connect_socket(member), open_conversation(member, other_member))
+
+    delete_account(member, staff)
+
+    assert get_unread_counts(other_member)["messageCount"] == 0

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from tests.support.assistant import ask_question, describe_day
 from tests.support.clients import create_member, run_concurrently
 from tests.support.community import (
     connect_socket,
@@ -75,3 +76,20 @@ def test_only_the_reported_message_is_shown(member, other_member, staff):
     send_report(other_member, rude_id, "message")
 
     assert list_texts(staff, "/staff/reports") == ["Rude"]
+
+
+def test_reported_draft_is_shown_with_its_reply(member, staff):
+    reply = describe_day(member, "we studied fractions").json
+    send_report(member, reply["messageId"], "assistant_message")
+
+    [text] = list_texts(staff, "/staff/reports")
+
+    assert text.endswith("Fractions\n\nWe studied fractions.")
+
+
+def test_request_of_a_removed_assistant_reply_can_be_sent_again(member, staff):
+    reply = ask_question(member, "Why?").json
+    send_report(member, reply["messageId"], "assistant_message")
+    staff.post(f"/staff/reports/assistant_message/{reply['messageId']}/remove")
+
+    assert ask_question(member, "Why?", id=reply["requestId"]).status_code == 200

@@ -25,3 +25,7 @@ def list_notifications(client, notification_type=None):
 
 def get_unread_counts(client):
     return client.get("/me/unread-counts").json
+
+
+def list_events(client, notification_type=None):
+    return [item["data"]["event"] for item in list_notifications(client, notification_type)]

@@ -2,6 +2,7 @@ from functools import partial
 from uuid import uuid4
 
 from tests.support.clients import run_concurrently
+from tests.support.notifications import list_events
 from tests.support.villas import (
     VILLA_UPDATE,
     approve_application,
@@ -11,10 +12,6 @@ from tests.support.villas import (
     join_villa,
     submit_application,
 )
-
-
-def list_events(member):
-    return [item["data"]["event"] for item in member.get("/notifications").json["items"]]
 
 
 def test_concurrent_applications_leave_one(member):
@@ -102,3 +99,12 @@ def test_closing_the_last_villa_ends_the_role(coordinator, villa_url):
     coordinator.post(f"{villa_url}/close")
 
     assert coordinator.get("/me").json["role"] == "member"
+
+
+def test_meeting_past_the_rate_limit_is_refused(monkeypatch, coordinator, villa_url):
+    monkeypatch.setattr("candeia.villas.meetings.MEETING_LIMIT", "1/hour")
+    create_meeting(coordinator, villa_url)
+
+    response = coordinator.put(f"{villa_url}/meetings/{uuid4()}", build_meeting())
+
+    assert response.json["code"] == "rate_limited"

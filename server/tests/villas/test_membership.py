@@ -4,15 +4,12 @@ from functools import partial
 import pytest
 
 from tests.support.clients import create_member, run_concurrently
+from tests.support.notifications import list_events
 from tests.support.villas import create_meeting, join_villa, request_to_join
 
 
 def get_relation(member, villa_url):
     return member.get(villa_url).json["relation"]
-
-
-def list_events(member):
-    return [item["data"]["event"] for item in member.get("/notifications").json["items"]]
 
 
 def test_concurrent_requests_leave_one(member, coordinator, villa_url):
@@ -113,3 +110,29 @@ def test_no_response_holds_another_members_coordinates(app, coordinator, villa_u
 
 def test_coordinator_cannot_leave(coordinator, villa_url):
     assert coordinator.delete(f"{villa_url}/members/{coordinator.id}").json["code"] == "own_villa"
+
+
+def test_request_needs_no_body(member, villa_url):
+    assert member.post(f"{villa_url}/join-requests").status_code == 201
+
+
+def test_request_with_malformed_json_is_refused(member, villa_url):
+    response = member.post(f"{villa_url}/join-requests", data="{", content_type="application/json")
+
+    assert response.status_code == 422
+
+
+def test_withdrawal_deletes_the_coordinators_notification(member, coordinator, villa_url):
+    request_to_join(member, villa_url)
+
+    member.delete(f"{villa_url}/join-requests")
+
+    assert list_events(coordinator) == ["application_approved"]
+
+
+def test_request_past_the_rate_limit_is_refused(monkeypatch, member, villa_url):
+    monkeypatch.setattr("candeia.villas.join_requests.JOIN_REQUEST_LIMIT", "1/day")
+    request_to_join(member, villa_url)
+    member.delete(f"{villa_url}/join-requests")
+
+    assert member.post(f"{villa_url}/join-requests").json["code"] == "rate_limited"

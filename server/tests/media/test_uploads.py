@@ -85,3 +85,10 @@ def test_corrupt_jpeg_never_causes_a_server_error(member, index, replacement):
     content[index : index + len(replacement)] = replacement
 
     assert post_photo(member, bytes(content)).status_code in (201, 422)
+
+
+def test_upload_past_the_rate_limit_is_refused(monkeypatch, member):
+    monkeypatch.setattr("candeia.media.routes.UPLOAD_LIMIT", "1/day")
+    upload_photo(member)
+
+    assert post_photo(member, build_jpeg(color="red")).json["code"] == "rate_limited"

@@ -4,7 +4,8 @@ from email import message_from_bytes, policy
 from aiosmtpd.controller import Controller
 from flask_mail import Message
 
-from candeia.mail import MailContent, SmtpMailer, send_mail
+from candeia.mail.messages import MailContent, send_mail
+from candeia.mail.smtp import SmtpMailer
 
 
 def test_user_text_stays_text_in_html_mail(app, sent_mail):
