@@ -5,6 +5,7 @@ patch the standard library first.
 """
 
 import os
+import sys
 
 from pythonjsonlogger.json import JsonFormatter
 
@@ -31,6 +32,7 @@ def on_starting(server):
 def post_worker_init(worker):
     import gevent
 
+    from candeia.index_refresh import start_index_refresh
     from candeia.realtime.connections import close_all_transports
 
     def close_sockets_on_shutdown():
@@ -39,3 +41,7 @@ def post_worker_init(worker):
         close_all_transports()
 
     gevent.spawn(close_sockets_on_shutdown)
+    # While a thread builds the index, each I/O call of a request waits this long for the GIL.
+    sys.setswitchinterval(0.0005)
+    # Runs before the process accepts connections.
+    start_index_refresh(worker.wsgi)

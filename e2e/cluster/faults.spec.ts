@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { createMember, listRecords } from '../support/api';
+import { createMember, getSeedMember, listRecords } from '../support/api';
 import { createNetworkError } from '../support/device';
 import { DATA_DIRECTORY, FIRST_URL, SECOND_URL } from './support/cluster';
 import {
@@ -177,6 +178,29 @@ test('with Redis down, a reset request answers 503, and works after its return',
 
   expect(response.status).toBe(503);
   await expect.poll(() => cluster.listMail(email)).toHaveLength(1);
+});
+
+test('a support reply written while Redis is down is mailed after its return', async ({
+  cluster,
+}) => {
+  const [member, staff] = [await createMember(), await getSeedMember('staff')];
+  const ticket = await member.request('POST', '/tickets', {
+    id: randomUUID(),
+    topic: 'other',
+    text: 'Help',
+    appVersion: '1.0.0',
+    unsentChangeCount: 0,
+  });
+  await cluster.redis.kill();
+  const reply = { id: randomUUID(), text: 'Try now.' };
+  await staff.request('POST', `/staff/tickets/${ticket.id}/messages`, reply);
+
+  await cluster.redis.start();
+  cluster.queueTask('candeia.mail.tasks.drain_outbox');
+
+  await expect
+    .poll(() => cluster.listMail(member.email))
+    .toEqual([expect.stringContaining('Try now.')]);
 });
 
 test("after a restore from an older backup, a phone's newer records return", async ({

@@ -20,6 +20,7 @@ from candeia.errors import (
     register_error_handlers,
 )
 from candeia.jobs import create_celery
+from candeia.library.index_cache import IndexCache
 from candeia.rate_limits import limiter
 from candeia.realtime.connections import init_sockets
 from candeia.routing import ApiRequest
@@ -87,6 +88,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     )
     app.extensions["settings"] = settings
     app.extensions["services"] = services
+    app.extensions["index_cache"] = IndexCache()
     app.extensions["celery"] = create_celery(app, services.celery_config)
     db.init_app(app)
     limiter.init_app(app)

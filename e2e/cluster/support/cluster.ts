@@ -84,6 +84,14 @@ export class Cluster {
     });
   }
 
+  /** Queues a task as beat does. */
+  queueTask(name) {
+    execSync(`${RUN_MODULE} celery --app candeia.production:celery call ${name}`, {
+      cwd: 'server',
+      env: ENVIRONMENT,
+    });
+  }
+
   listMail(recipient) {
     const directory = `${DATA_DIRECTORY}/mail/new`;
     return readdirSync(directory)

@@ -7,7 +7,8 @@ from enum import Enum, auto
 from candeia.assistant.queries import Query, build_query
 from candeia.assistant.retrieval import RankedLesson, rank_lessons
 from candeia.assistant.wording import WORDING
-from candeia.library.index import IndexedLesson, LanguageIndex, Mask, OwnedLibrary
+from candeia.library.index import IndexedLesson, LanguageIndex, Mask
+from candeia.library.index_cache import OwnedLibrary
 from candeia.library.terms import extract_terms
 
 MIN_COVERAGE = 0.3

@@ -3,13 +3,13 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from functools import cache, lru_cache
+from functools import cache
 from itertools import pairwise
 from pathlib import Path
 from threading import Lock
+from weakref import WeakKeyDictionary
 
 import numpy as np
-from gevent import get_hub
 from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.naive_bayes import ComplementNB
 
@@ -17,6 +17,7 @@ from candeia.library.index import LibraryIndex
 from candeia.library.terms import split_content_words, split_ngrams, split_words, stem_word
 from candeia.records.models import Subject
 from candeia.schemas import Language
+from candeia.threads import run_in_thread
 
 EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 NGRAM_LENGTH = 5
@@ -77,19 +78,18 @@ class SubjectClassifier:
         return dict(zip(self._subjects, scores.tolist(), strict=True))
 
 
+_classifiers: WeakKeyDictionary[LibraryIndex, SubjectClassifier] = WeakKeyDictionary()
 _training_lock = Lock()
 
 
 def load_classifier(index: LibraryIndex) -> SubjectClassifier:
-    with _training_lock:
-        return _train_classifier(index)
-
-
-@lru_cache(maxsize=1)
-def _train_classifier(index: LibraryIndex) -> SubjectClassifier:
-    examples = [*_read_bundled_examples(), *_collect_library_examples(index)]
-    classifier: SubjectClassifier = get_hub().threadpool.apply(SubjectClassifier, (examples,))
-    return classifier
+    """Train once for each index. Reading a trained classifier takes no lock."""
+    if index not in _classifiers:
+        with _training_lock:
+            if index not in _classifiers:
+                examples = [*_read_bundled_examples(), *_collect_library_examples(index)]
+                _classifiers[index] = run_in_thread(SubjectClassifier, examples)
+    return _classifiers[index]
 
 
 def _read_examples_file(language: Language, name: str) -> str:

@@ -17,7 +17,7 @@ from candeia.assistant.wording import WORDING
 from candeia.children.models import ChildRow
 from candeia.config import get_settings
 from candeia.database import db
-from candeia.library.index import OwnedLibrary, load_owned_library
+from candeia.library.index_cache import OwnedLibrary, load_owned_library
 from candeia.library.terms import detect_language, split_words
 from candeia.records.schemas import MAX_BODY_LENGTH
 from candeia.schemas import Language

@@ -6,14 +6,8 @@ from itertools import pairwise
 import numpy as np
 
 from candeia.assistant.queries import Query, build_query
-from candeia.library.index import (
-    IndexedLesson,
-    LanguageIndex,
-    Mask,
-    OwnedLibrary,
-    Sentence,
-    find_top_indexes,
-)
+from candeia.library.index import IndexedLesson, LanguageIndex, Mask, Sentence, find_top_indexes
+from candeia.library.index_cache import OwnedLibrary
 from candeia.records.models import Subject
 from candeia.schemas import Language
 

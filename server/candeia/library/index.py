@@ -1,30 +1,24 @@
 """The in-memory index of the library, which search and the assistant share."""
 
 import math
+import re
 from bisect import bisect_left
 from collections import Counter, defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
-from threading import Lock
 from uuid import UUID
 
 import numpy as np
-from gevent import get_hub
 from numpy.typing import NDArray
-from sqlalchemy import select
-from sqlalchemy.orm import undefer
 
-from candeia.config import get_settings
-from candeia.database import db
 from candeia.library.markup import extract_paragraphs
-from candeia.library.models import LibraryItemRow, LibraryRevision
 from candeia.library.schemas import LibraryItem
-from candeia.library.service import load_owned_ids
 from candeia.library.terms import (
+    STOP_WORDS,
     extract_terms,
     join_words,
-    split_content_words,
     split_sentences,
+    split_words,
 )
 from candeia.schemas import Language
 from candeia.text import fold_text
@@ -112,66 +106,20 @@ class LibraryIndex:
     language_indexes: list[LanguageIndex]
 
 
-@dataclass(frozen=True)
-class OwnedLibrary:
-    index: LibraryIndex
-    owned_masks: dict[LanguageIndex, Mask]
-
-
-_index = LibraryIndex(None, [])
-_rebuild_lock = Lock()
-
-
-def load_owned_library(user_id: UUID) -> OwnedLibrary:
-    index = _load_index()
-    owned_ids = set(load_owned_ids(user_id))
-    owned_masks = {
-        language_index: np.array([item_id in owned_ids for item_id in language_index.item_ids])
-        for language_index in index.language_indexes
-    }
-    return OwnedLibrary(index, owned_masks)
-
-
 def find_top_indexes(scores: Scores, count: int) -> list[int]:
     """Return the indexes of the highest positive scores, highest first."""
     return [int(index) for index in np.argsort(-scores, kind="stable")[:count] if scores[index] > 0]
 
 
-def _load_index() -> LibraryIndex:
-    """Return this process's index, rebuilt first if any process has imported since it was built."""
-    global _index
-    if _index.revision == _load_revision():
-        return _index
-    # Ending the transaction returns its connection, so waiting requests cannot exhaust the pool.
-    db.session.commit()
-    with _rebuild_lock:
-        # Read before the rows: an import between the two reads then causes another rebuild.
-        revision = _load_revision()
-        if _index.revision != revision:
-            statement = select(LibraryItemRow).options(undefer(LibraryItemRow.markdown))
-            rows = db.session.scalars(statement.order_by(LibraryItemRow.order, LibraryItemRow.id))
-            pattern = get_settings().home_method_module_pattern
-            documents = [
-                (
-                    LibraryItem.model_validate(row),
-                    row.markdown,
-                    bool(pattern.search(fold_text(row.module))),
-                )
-                for row in rows
-            ]
-            _index = get_hub().threadpool.apply(_build_index, (revision, documents))
-        return _index
-
-
-def _load_revision() -> UUID | None:
-    return db.session.scalar(select(LibraryRevision.value))
-
-
-def _build_index(
-    revision: UUID | None, documents: list[tuple[LibraryItem, str, bool]]
+def build_index(
+    revision: UUID | None,
+    documents: Iterable[tuple[LibraryItem, str]],
+    home_method_pattern: re.Pattern[str],
 ) -> LibraryIndex:
+    """`documents` holds each lesson with its Markdown."""
     lessons_by_language = defaultdict(list)
-    for item, markdown, is_home_method in documents:
+    for item, markdown in documents:
+        is_home_method = bool(home_method_pattern.search(fold_text(item.module)))
         lessons_by_language[item.language].append(_index_lesson(item, markdown, is_home_method))
     return LibraryIndex(revision, [LanguageIndex(*entry) for entry in lessons_by_language.items()])
 
@@ -190,6 +138,7 @@ def _index_lesson(item: LibraryItem, markdown: str, is_home_method: bool) -> Ind
 def _collect_words(lessons: list[IndexedLesson], language: Language) -> list[str]:
     words: set[str] = set()
     for lesson in lessons:
-        texts = [lesson.item.lesson_title, lesson.item.module, *(s.text for s in lesson.sentences)]
-        words.update(split_content_words(" ".join(texts), language))
-    return sorted(words)
+        words.update(split_words(f"{lesson.item.lesson_title} {lesson.item.module}"))
+        for sentence in lesson.sentences:
+            words.update(sentence.folded_text.split())
+    return sorted(words - STOP_WORDS[language])

@@ -5,7 +5,7 @@ from candeia.accounts.access import Access, get_current_user
 from candeia.accounts.service import get_user
 from candeia.errors import NotFoundError
 from candeia.library import service
-from candeia.library.index import load_owned_library
+from candeia.library.index_cache import load_owned_library
 from candeia.library.models import LibraryItemRow
 from candeia.library.schemas import (
     EntitlementUpdate,

@@ -2,13 +2,8 @@
 
 import numpy as np
 
-from candeia.library.index import (
-    IndexedLesson,
-    LanguageIndex,
-    Mask,
-    OwnedLibrary,
-    find_top_indexes,
-)
+from candeia.library.index import IndexedLesson, LanguageIndex, Mask, find_top_indexes
+from candeia.library.index_cache import OwnedLibrary
 from candeia.library.schemas import LibraryMatch
 from candeia.library.terms import join_words, split_content_words, split_words, stem_word
 

@@ -5,21 +5,20 @@ import unicodedata
 
 import pytest
 
-from tests.support.library import DEV_DIRECTORY, build_lesson, grant_lessons, import_owned_files
+from tests.support.library import (
+    DEV_DIRECTORY,
+    build_lesson,
+    grant_lessons,
+    import_owned_files,
+    search_lessons,
+    search_titles,
+)
 
 FILES = {
     "a.md": build_lesson("Corte um bolo. Cada fatia é uma fração.", title="Metades", language="pt"),
     "b.md": build_lesson("Dobre o papel.", title="Frações equivalentes", language="pt"),
     "c.md": build_lesson(),
 }
-
-
-def search_lessons(member, query):
-    return member.get("/library/search", query_string={"query": query}).json["items"]
-
-
-def search_titles(member, query):
-    return [match["item"]["lessonTitle"] for match in search_lessons(member, query)]
 
 
 @pytest.mark.parametrize(

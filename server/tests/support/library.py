@@ -80,3 +80,11 @@ def import_sample_library(member, language="en"):
 
 def build_file_url(content, file_index):
     return f"/library/items/{content['item']['id']}/files/{content['files'][file_index]['name']}"
+
+
+def search_lessons(member, query):
+    return member.get("/library/search", query_string={"query": query}).json["items"]
+
+
+def search_titles(member, query):
+    return [match["item"]["lessonTitle"] for match in search_lessons(member, query)]
