@@ -7,7 +7,7 @@ import type { LessonFile } from '../../generated/api';
 import { useLibraryStore } from '../../hooks/library/useLibraryStore';
 import { useIsOnline } from '../../hooks/useStore';
 import { createStyles } from '../../hooks/useTheme';
-import { ImageViewer } from '../photos/Photo';
+import { ImageViewer } from '../photos/ImageViewer';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
