@@ -15,6 +15,7 @@ import { ToastProvider } from './components/ui/Toast';
 import { fontSources } from './config/fonts';
 import { RuntimeContext, RuntimeManagerContext, ServicesContext } from './hooks/useRuntime';
 import { TodayContext, useMidnightRollover } from './hooks/useToday';
+import { DeepLinkProvider } from './navigation/deepLinks';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Runtime } from './runtime/openRuntime';
 import { createRuntimeManager } from './runtime/runtimeManager';
@@ -42,16 +43,21 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <RuntimeManagerContext value={runtimeManager}>
-              {runtimeState.status === 'open' ? (
-                <AccountRoot key={runtimeState.runtime.accountId} runtime={runtimeState.runtime} />
-              ) : (
-                <ScrollScreen>
-                  <ErrorState
-                    error={{ code: 'storage_read_failed' }}
-                    onRetry={runtimeManager.open}
+              <DeepLinkProvider>
+                {runtimeState.status === 'open' ? (
+                  <AccountRoot
+                    key={runtimeState.runtime.accountId}
+                    runtime={runtimeState.runtime}
                   />
-                </ScrollScreen>
-              )}
+                ) : (
+                  <ScrollScreen>
+                    <ErrorState
+                      error={{ code: 'storage_read_failed' }}
+                      onRetry={runtimeManager.open}
+                    />
+                  </ScrollScreen>
+                )}
+              </DeepLinkProvider>
             </RuntimeManagerContext>
           </ServicesContext>
         </KeyboardProvider>

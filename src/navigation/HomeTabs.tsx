@@ -6,6 +6,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { RecordListScreen } from '../screens/records/RecordListScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
+import { useDeepLinkNavigation } from './deepLinks';
 import { TabBar } from './TabBar';
 import type { ScreenProps, TabParamList } from './types';
 
@@ -18,6 +19,7 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>) {
     if (store.getState().drafts.record)
       navigation.navigate('RecordEditor', { restoresDraft: true });
   }, [navigation, store]);
+  useDeepLinkNavigation();
 
   return (
     <Tabs.Navigator

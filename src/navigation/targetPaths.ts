@@ -18,8 +18,12 @@ const TARGETS: Record<string, (id: string) => TargetRoute> = {
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
+export function findTargetRoute(targetPath: string): TargetRoute | undefined {
+  const buildRoute = TARGETS[targetPath.replace(UUID, ':id')];
+  return buildRoute?.(UUID.exec(targetPath)?.[0] ?? '');
+}
+
 /** A path that this version of the app does not know leads to the notification list. */
 export function resolveTargetPath(targetPath: string): TargetRoute {
-  const buildRoute = TARGETS[targetPath.replace(UUID, ':id')];
-  return buildRoute?.(UUID.exec(targetPath)?.[0] ?? '') ?? { name: 'Notifications' };
+  return findTargetRoute(targetPath) ?? { name: 'Notifications' };
 }
