@@ -14,6 +14,8 @@ const ES_MODULE_PACKAGES = [
   '@jsamr',
 ];
 
+const ANDROID_ONLY_TEST = '<rootDir>/src/navigation/hardwareBack.test.tsx';
+
 process.env.TZ = 'America/Sao_Paulo';
 
 const sharedConfig = {
@@ -27,12 +29,17 @@ const sharedConfig = {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo' },
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      preset: 'jest-expo',
+      testPathIgnorePatterns: [ANDROID_ONLY_TEST],
+    },
     {
       ...sharedConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/src/phoneEntry.test.tsx'],
+      testMatch: ['<rootDir>/src/phoneEntry.test.tsx', ANDROID_ONLY_TEST],
     },
   ],
 };

@@ -2,12 +2,14 @@ import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { useServices } from '../hooks/useRuntime';
 import { useAppSelector } from '../hooks/useStore';
 import { IsDarkContext } from '../hooks/useTheme';
 import { i18n, resolveLanguage } from '../i18n';
 
 /** Applies the chosen theme and language, each of which follows the device by default. */
 export function PreferencesProvider({ children }: { children: ReactNode }) {
+  const { setSystemTheme } = useServices();
   const theme = useAppSelector((state) => state.preferences.theme);
   const chosenLanguage = useAppSelector((state) => state.preferences.language);
   const deviceScheme = useColorScheme();
@@ -15,6 +17,8 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const isDark = (theme === 'system' ? deviceScheme : theme) === 'dark';
   const language =
     chosenLanguage === 'system' ? resolveLanguage(deviceLocale.languageTag) : chosenLanguage;
+
+  useLayoutEffect(() => setSystemTheme(theme), [setSystemTheme, theme]);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -31,6 +31,8 @@ export interface Services extends RuntimeServices, RealtimeServices {
   printer: Printer;
   fileViewer: FileViewer;
   location: LocationService;
+  /** Themes what the system draws for the app: pickers, the map and the navigation bar. */
+  setSystemTheme(theme: 'system' | 'light' | 'dark'): void;
   /** Null when the build has no map. */
   AreaMap: AreaMapComponent | null;
   DatePicker: DatePickerComponent;

@@ -47,6 +47,9 @@ export function createBrowserServices(apiUrl: string): Services {
     fileViewer,
     ...createRealtimeServices(apiUrl),
     location,
+    setSystemTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     AreaMap,
     DatePicker,
     OptionPicker: OptionSheet,

@@ -33,6 +33,7 @@ export function createMemoryServices(api: FakeApi) {
     fileViewer: createFileViewer(),
     ...createRealtimeServices(),
     location: new MemoryLocation(),
+    setSystemTheme: () => {},
     AreaMap: null,
     DatePicker,
     OptionPicker: OptionSheet,

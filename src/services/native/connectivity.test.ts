@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createConnectivity } from './connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -12,6 +14,15 @@ test("reachability is probed at the app's own server", () => {
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(
     'https://api.example.com/health/live',
   );
+});
+
+test('the state is read again on returning to the foreground', () => {
+  createConnectivity('https://api.example.com');
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+
+  listener('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from '../connectivity';
 
 export function createConnectivity(apiUrl: string): Connectivity {
@@ -6,6 +7,10 @@ export function createConnectivity(apiUrl: string): Connectivity {
     reachabilityUrl: `${apiUrl}/health/live`,
     reachabilityTest: async (response) => response.status === 204,
     useNativeReachability: false,
+  });
+  // iOS reports no change of network that happens while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
   return {
     subscribe: (listener) =>

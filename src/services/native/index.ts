@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
+import { Appearance } from 'react-native';
 import type { Services } from '../types';
 import { findAreaMap } from './AreaMap';
 import { createConnectivity } from './connectivity';
@@ -28,6 +29,8 @@ export function createNativeServices(apiUrl: string): Services {
     fileViewer,
     ...createRealtimeServices(apiUrl),
     location,
+    setSystemTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     AreaMap: findAreaMap(),
     DatePicker,
     OptionPicker,
