@@ -5,6 +5,7 @@ export function findBrokenWords() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
+    if (node.parentElement.closest('[aria-hidden=true]')) continue;
     for (const match of node.textContent.matchAll(ORDINARY_WORD)) {
       const range = new Range();
       range.setStart(node, match.index);

@@ -1,4 +1,11 @@
-/** A phone's language and text size, changed while the app is open. */
+/** A phone's safe area, language and text size, changed while the app is open. */
+
+const sessions = new WeakMap();
+
+export async function setSafeAreaInsets(page, insets) {
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
 
 export function setDeviceLanguage(page, languageTag) {
   return page.evaluate((tag) => {
