@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
@@ -19,6 +20,13 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function selectTab(route: Route<string>) {
+    // The list of a tab that is already open scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -32,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             aria-label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(route)}
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />

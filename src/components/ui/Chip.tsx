@@ -1,6 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, useContext, useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import { radii, sizes, spacing } from '../../config/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +15,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TARGET_PADDING = (sizes.touchTarget - sizes.chip) / 2;
+/** How much of the next chip shows after one that was scrolled into view. */
+const NEXT_CHIP_PEEK_WIDTH = 48;
+
+const RevealChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -25,13 +36,23 @@ export function Chip(props: ChipProps) {
   const { label, onPress, role = 'button', isSelected = false, icon, leading, count = 0 } = props;
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
+  const isLargeText = useIsLargeText();
+  const revealChip = useContext(RevealChipContext);
+  const hasLayoutRef = useRef(false);
+
+  function revealIfPreselected({ nativeEvent }: LayoutChangeEvent) {
+    if (isSelected && !hasLayoutRef.current) revealChip?.(nativeEvent.layout);
+    hasLayoutRef.current = true;
+  }
+
   return (
     <Touchable
       role={role}
       aria-label={count > 0 ? `${label}, ${count}` : label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      onLayout={revealIfPreselected}
+      style={[styles.target, isLargeText && styles.largeTarget]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading && <View style={styles.leading}>{leading}</View>}
@@ -49,21 +70,32 @@ export function Chip(props: ChipProps) {
 /** A line of chips that scrolls to the screen's edges. Its parent has the gutter as padding. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ x, width }: LayoutRectangle) {
+    const overflowWidth = x + width - windowWidth;
+    if (overflowWidth <= 0) return;
+    scrollViewRef.current?.scrollTo({ x: overflowWidth + NEXT_CHIP_PEEK_WIDTH, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   target: { paddingVertical: TARGET_PADDING, maxWidth: 260 },
+  largeTarget: { maxWidth: 360 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -46,7 +46,7 @@ export function Field(props: FieldProps & { counter?: ReactNode; children: React
 export function FieldError({ code }: { code: string | undefined }) {
   if (!code) return null;
   return (
-    <Row role="alert" gap={5} align="flex-start">
+    <Row role="alert" aria-live="polite" gap={5} align="flex-start">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="metadata" color="danger">
         {translateErrorCode(code, 'invalid')}

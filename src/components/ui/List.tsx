@@ -1,10 +1,11 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   useFlashListContext,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/layout';
@@ -15,7 +16,7 @@ export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
   'getItemType' | 'onEndReached' | 'extraData'
 > {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
@@ -28,17 +29,21 @@ export interface ListProps<Item> extends Pick<
 }
 
 /** A virtualised list with the gutter, gaps between items, and pull to refresh. */
-export function List<Item>(props: ListProps<Item>) {
+export function List<Item>({ ref, ...props }: ListProps<Item>) {
   const { items, getKey, renderItem, header, footer, empty, onRefresh, bottomPadding, ...rest } =
     props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [refresh, isRefreshing] = useAction(async () => onRefresh?.());
   const generation = useGeneration(items.length === 0);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
 
   return (
     <FlashList
       {...rest}
+      ref={listRef}
       data={items}
       CellRendererComponent={Cell}
       keyExtractor={getKey}

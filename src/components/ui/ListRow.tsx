@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '../../config/colors';
 import { spacing } from '../../config/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +14,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   subtitle?: string;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the row, or under the title when text is large. */
   detail?: string;
   icon?: IconName;
   tone?: ToneName;
@@ -28,6 +29,17 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, detail, icon, tone, leading, trailing, hasChevron, onPress, ...rest } =
     props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const detailText = Boolean(detail) && (
+    <Text
+      variant="metadata"
+      color="secondaryText"
+      numberOfLines={2}
+      style={!isLargeText && styles.endDetail}
+    >
+      {detail}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
@@ -40,12 +52,9 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         )}
+        {isLargeText && detailText}
       </Column>
-      {Boolean(detail) && (
-        <Text variant="metadata" color="secondaryText" numberOfLines={2} style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      {!isLargeText && detailText}
       {trailing}
       {(hasChevron ?? onPress) && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
@@ -85,7 +94,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: 52,
     paddingVertical: 8,
   },
-  detail: { maxWidth: '32%', textAlign: 'right' },
+  endDetail: { maxWidth: '32%', textAlign: 'right' },
   group: { gap: 0, paddingVertical: 0 },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/layout';
 import { createStyles } from '../../hooks/useTheme';
 
+/** Room for the touch targets of a chip row that comes first, which the scroll view would clip. */
+const TOP_OVERHANG = 4;
+
 interface ScreenProps {
   header?: ReactNode;
   children: ReactNode;
@@ -33,8 +36,10 @@ export function ScrollScreen({ header, footer, children }: ScreenProps & { foote
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.gutter}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         // Lets a hardware keyboard scroll content that holds no control.
         tabIndex={0}
+        style={styles.scrollView}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
@@ -67,7 +72,13 @@ export function Toolbar({ children }: { children: ReactNode }) {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  scrollView: { marginTop: -TOP_OVERHANG },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingTop: TOP_OVERHANG,
+    paddingHorizontal: spacing.gutter,
+  },
   toolbar: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
   footer: {
     gap: spacing.smallGap,

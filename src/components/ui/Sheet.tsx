@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../config/layout';
 import { createStyles } from '../../hooks/useTheme';
@@ -8,6 +9,12 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+const SLIDE_UP = {
+  animationName: { from: { transform: [{ translateY: 48 }] } },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+} as const;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -20,10 +27,17 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps & { child
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const reducesMotion = useReducedMotion();
   if (!isOpen) return null;
   return (
     <Overlay label={title} alignment="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { marginTop: insets.top + spacing.gutter }]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { marginTop: insets.top + spacing.gutter },
+          !reducesMotion && SLIDE_UP,
+        ]}
+      >
         <Row style={styles.header}>
           <Column fills>
             <Text role="heading" variant="stackTitle" numberOfLines={2}>
@@ -41,7 +55,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps & { child
         >
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }

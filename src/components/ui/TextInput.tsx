@@ -22,7 +22,8 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** The bordered input that `TextField`, `SearchField` and `Composer` share. `label` is not drawn. */
 export function TextInput(props: TextInputProps) {
-  const { label, icon, trailing, isInvalid, boxStyle, style, onBlur, ...nativeProps } = props;
+  const { label, icon, trailing, isInvalid, boxStyle, style, onFocus, onBlur, ...nativeProps } =
+    props;
   const { colors, isDark } = useTheme();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
@@ -44,7 +45,10 @@ export function TextInput(props: TextInputProps) {
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...nativeProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../config/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text, type ColorName } from './Text';
 import { Touchable } from './Touchable';
@@ -13,8 +14,9 @@ interface TextLinkProps {
 }
 
 export function TextLink({ label, onPress, icon, color = 'primary', isDisabled }: TextLinkProps) {
+  const style = [styles.link, !useIsLargeText() && styles.inline];
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.link}>
+    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={style}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="control" color={color}>
         {label}
@@ -24,7 +26,6 @@ export function TextLink({ label, onPress, icon, color = 'primary', isDisabled }
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps a full-size target from making its line taller.
   link: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -32,6 +33,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    marginVertical: -12,
   },
+  // Keeps a full-size target from making its line taller.
+  inline: { marginVertical: -12 },
 });
