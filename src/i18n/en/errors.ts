@@ -13,6 +13,7 @@ export const commonErrors = {
   account_suspended: 'This account is suspended. Please contact the publisher.',
   invalid_credentials: 'The email or the password is not right.',
   email_taken: 'There is already an account with this email.',
+  fields_marked: 'Check the marked fields, then try again.',
   invalid: 'Check this field.',
   required: 'Fill in this field.',
   too_long: 'This is too long. Please shorten it.',

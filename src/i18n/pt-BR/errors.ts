@@ -15,6 +15,7 @@ export const commonErrors: typeof english.commonErrors = {
   account_suspended: 'Esta conta está suspensa. Fale com a editora.',
   invalid_credentials: 'O e-mail ou a senha não confere.',
   email_taken: 'Já existe uma conta com este e-mail.',
+  fields_marked: 'Confira os campos marcados e tente de novo.',
   invalid: 'Confira este campo.',
   required: 'Preencha este campo.',
   too_long: 'O texto está longo demais. Encurte um pouco.',
