@@ -29,6 +29,7 @@ export function useDateFormatter() {
     }
 
     function formatRange({ startDate, endDate }: DateRange): string {
+      if (startDate === endDate) return format(startDate, 'shortDate');
       const startFormat = getYear(startDate) === getYear(endDate) ? 'shortDayMonth' : 'shortDate';
       return `${format(startDate, startFormat)} – ${format(endDate, 'shortDate')}`;
     }

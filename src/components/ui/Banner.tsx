@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ToneName } from '../../config/colors';
 import { radii } from '../../config/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -20,10 +21,16 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="status" style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}>
-      <Icon name={icon} size={18} color={tone} />
-      <Column fills>
+    <Row
+      role="status"
+      wraps={isLargeText}
+      justify="flex-end"
+      style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}
+    >
+      <Row fills style={isLargeText && styles.wideMessage}>
+        <Icon name={icon} size={18} color={tone} />
         <Text variant="metadata" weight="medium" color={tone}>
           {title && (
             <Text variant="metadata" weight="bold" color={tone}>
@@ -32,7 +39,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
           )}
           {title ? ` · ${message}` : message}
         </Text>
-      </Column>
+      </Row>
       {action}
     </Row>
   );
@@ -54,4 +61,6 @@ export function OfflineBanner({ message }: { message?: string }) {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.field },
+  // Leaves room for an icon button, and moves a worded action to its own line.
+  wideMessage: { minWidth: '75%' },
 });

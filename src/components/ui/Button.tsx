@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes } from '../../config/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { resolveColor, Text } from './Text';
@@ -27,6 +28,8 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, isCompact, isLoading, isDisabled } = props;
   const { colors } = useTheme();
+  // Large labels wrap, which would leave the icon alone at the button's edge.
+  const showsIcon = !useIsLargeText() && !isLoading;
   const contentColor = CONTENT_COLORS[variant];
   const backgroundColor = {
     primary: colors.primary,
@@ -45,7 +48,7 @@ export function Button(props: ButtonProps) {
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, props.style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={resolveColor(colors, contentColor)} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
+      {icon && showsIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
       <Text
         variant={isCompact ? 'control' : 'cardTitle'}
         weight="semibold"

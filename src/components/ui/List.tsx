@@ -70,6 +70,8 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
       tabIndex={0}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
+        // Lets an empty state centre itself.
+        flexGrow: 1,
         paddingHorizontal: spacing.gutter,
         paddingBottom: bottomPadding ?? insets.bottom + spacing.smallGap,
       }}

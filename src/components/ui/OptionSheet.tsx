@@ -19,6 +19,11 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
+function RadioMark({ isChecked }: { isChecked: boolean }) {
+  if (isChecked) return <Icon name="checkmark-circle" size={24} color="primary" />;
+  return <Icon name="ellipse-outline" size={24} color="secondaryText" />;
+}
+
 export function OptionList<Value>({ options, value, onSelect }: OptionListProps<Value>) {
   return (
     <RowGroup>
@@ -30,7 +35,7 @@ export function OptionList<Value>({ options, value, onSelect }: OptionListProps<
           aria-checked={optionValue === value}
           title={label}
           hasChevron={false}
-          trailing={optionValue === value && <Icon name="checkmark" color="primary" />}
+          trailing={<RadioMark isChecked={optionValue === value} />}
           onPress={() => onSelect(optionValue)}
         />
       ))}

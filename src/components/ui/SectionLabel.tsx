@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Row } from './Stack';
 import { Text, type ColorName } from './Text';
 
@@ -9,8 +10,9 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ label, color = 'secondaryText', accessory }: SectionLabelProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" wraps={isLargeText}>
       <Text role="heading" variant="section" color={color}>
         {label}
       </Text>

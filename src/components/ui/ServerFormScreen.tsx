@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -18,7 +18,8 @@ interface ServerFormScreenProps<Input extends FieldValues, Output> {
   successMessage: string;
   isDestructive?: boolean;
   onSubmit: (values: Output) => Promise<unknown>;
-  children: ReactNode;
+  /** As a function, receives what the submit button calls, for Return on the last field. */
+  children: ReactNode | ((submit: () => void) => ReactNode);
 }
 
 /** An editor that saves to the server: it guards typed text, and closes with a toast on success. */
@@ -27,7 +28,7 @@ export function ServerFormScreen<Input extends FieldValues, Output>(
 ) {
   const { title, form, submitLabel, successMessage, isDestructive, onSubmit, children } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const isOnline = useIsOnline();
   const allowLeaving = useDiscardGuard(useFormState({ control: form.control }).isDirty);
@@ -35,7 +36,7 @@ export function ServerFormScreen<Input extends FieldValues, Output>(
     await onSubmit(values);
     toast.showSuccess(successMessage);
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
@@ -52,7 +53,7 @@ export function ServerFormScreen<Input extends FieldValues, Output>(
       }
     >
       <OfflineBanner message={t('auth.offline')} />
-      {children}
+      {typeof children === 'function' ? children(submit) : children}
     </ScrollScreen>
   );
 }

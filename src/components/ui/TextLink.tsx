@@ -7,16 +7,19 @@ import { Touchable } from './Touchable';
 
 interface TextLinkProps {
   label: string;
+  /** For screen readers, where `label` alone does not name the target. */
+  accessibleLabel?: string;
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
   isDisabled?: boolean;
 }
 
-export function TextLink({ label, onPress, icon, color = 'primary', isDisabled }: TextLinkProps) {
+export function TextLink(props: TextLinkProps) {
+  const { label, accessibleLabel = label, onPress, icon, color = 'primary', isDisabled } = props;
   const style = [styles.link, !useIsLargeText() && styles.inline];
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={style}>
+    <Touchable aria-label={accessibleLabel} onPress={onPress} disabled={isDisabled} style={style}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="control" color={color}>
         {label}
