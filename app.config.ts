@@ -1,15 +1,44 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from 'expo/config-plugins';
 import englishLocale from './assets/locales/en.json';
 import { version } from './package.json';
 
 const APP_ID = 'br.com.candeia.app';
 const BRAND_NAVY = '#004A9A';
+const DARK_THEME_BLUE = '#60A5FA';
 const permissionTexts = englishLocale.ios;
 
 const googleMapsKeys: Record<string, string | undefined> = {
   ios: process.env.GOOGLE_MAPS_IOS_API_KEY,
   android: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
 };
+
+/** The stores need a greater build number for each upload: 1.2.3 gives 1002003. */
+const buildNumber = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0);
+
+/** Android's date dialog, option dialog and text handles are teal without an accent colour. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const lightConfig = withAndroidColors(baseConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: BRAND_NAVY }),
+  }));
+  const themedConfig = withAndroidColorsNight(lightConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: DARK_THEME_BLUE }),
+  }));
+  const item = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+  return withAndroidStyles(themedConfig, (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, item),
+  }));
+}
 
 const config: ExpoConfig = {
   name: 'Candeia',
@@ -19,10 +48,12 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_NAVY,
   icon: './assets/icon.png',
   locales: { en: './assets/locales/en.json', 'pt-BR': './assets/locales/pt-BR.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -33,6 +64,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -79,4 +111,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidAccentColor(config);
