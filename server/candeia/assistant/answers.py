@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
 
+from candeia.assistant.coverage import MIN_COVERAGE, measure_coverage
 from candeia.assistant.queries import Query, build_query
 from candeia.assistant.retrieval import RankedLesson, rank_lessons
 from candeia.assistant.wording import WORDING
@@ -11,9 +12,6 @@ from candeia.library.index import IndexedLesson, LanguageIndex, Mask
 from candeia.library.index_cache import OwnedLibrary
 from candeia.library.terms import extract_terms
 
-MIN_COVERAGE = 0.3
-UNKNOWN_TERM_PENALTY = 0.5
-SINGLE_TERM_WEIGHTS = (0, 0.5, 1)
 MAX_LESSON_COUNT = 3
 MIN_CITED_SCORE_RATIO = 0.4
 MIN_SENTENCE_SCORE_RATIO = 0.7
@@ -42,7 +40,7 @@ def find_answer_passages(library: OwnedLibrary, question: str) -> list[Passage]:
     for index, owned_mask in library.owned_masks.items():
         query = build_query(question, index)
         ranking = rank_lessons(index, owned_mask, query)[:MAX_LESSON_COUNT]
-        coverage = max((_measure_coverage(ranked, query) for ranked in ranking), default=0)
+        coverage = max((measure_coverage(ranked, query) for ranked in ranking), default=0)
         if coverage > best_coverage:
             best_coverage = coverage
             best_passages = _select_passages(ranking, query)
@@ -59,29 +57,12 @@ def join_passages(passages: list[Passage]) -> str:
     return "\n\n".join(paragraphs)
 
 
-def _measure_coverage(ranked: RankedLesson, query: Query) -> float:
-    """Return the share of the question's topic, by weight, that one passage of the lesson holds."""
-    terms = ranked.matched_terms & query.topic_terms
-    if not terms:
-        return 0
-    penalty = UNKNOWN_TERM_PENALTY * query.sum_weights(query.unknown_terms)
-    coverage = query.sum_weights(terms) / (query.sum_weights(query.topic_terms) + penalty)
-    if len(terms) > 1 or terms <= set(ranked.lesson.title_terms):
-        return coverage
-    # One shared word is often chance, and more so when only its stem is shared.
-    [term] = terms
-    is_repeated = ranked.lesson.count_terms()[term] > 1
-    is_exact = any(query.words[term].padded_text in s.folded_text for s in ranked.lesson.sentences)
-    return coverage * SINGLE_TERM_WEIGHTS[is_repeated + is_exact]
-
-
 def _select_passages(ranking: list[RankedLesson], query: Query) -> list[Passage]:
     best, *others = ranking
     title_terms = set(best.lesson.title_terms)
     # A question that only repeats the title is answered by the lesson's opening.
-    repeats_title = query.topic_terms <= title_terms and 2 * len(query.topic_terms) >= len(
-        title_terms
-    )
+    topic_terms = query.topic_terms
+    repeats_title = topic_terms <= title_terms and 2 * len(topic_terms) >= len(title_terms)
     text = (
         _quote_sentences(best.lesson, range(MAX_SENTENCE_COUNT))
         if repeats_title
@@ -133,13 +114,14 @@ def quote_lesson(ranked: RankedLesson, max_sentence_count: int) -> str:
 
 
 def _quote_sentences(lesson: IndexedLesson, indexes: Iterable[int]) -> str:
-    """Join, in the lesson's order, the first of `indexes` and the others that fit."""
+    """Join, in the lesson's order, the first of `indexes` and the other statements that fit."""
     texts: dict[int, str] = {}
     for index in indexes:
         if index >= len(lesson.sentences):
             continue
         text = lesson.sentences[index].text
+        is_statement = not text.endswith("?") and not lesson.sentences[index].is_table_row
         fits = sum(map(len, texts.values())) + len(text) <= MAX_PASSAGE_LENGTH
-        if not texts or (fits and not text.endswith("?")):
+        if not texts or (fits and is_statement):
             texts[index] = f"{text}." if text[-1].isalnum() else text
     return " ".join(texts[index] for index in sorted(texts))

@@ -11,6 +11,7 @@ from candeia.assistant.classifier import load_classifier
 from candeia.assistant.models import AssistantMode
 from candeia.assistant.retrieval import find_related_lesson
 from candeia.assistant.schemas import AssistantDraft, AssistantRequest
+from candeia.assistant.small_talk import is_small_talk
 from candeia.assistant.tidying import tidy_account
 from candeia.assistant.titles import build_title
 from candeia.assistant.wording import WORDING
@@ -40,6 +41,8 @@ def compose_reply(owner_id: UUID, request: AssistantRequest, app_language: Langu
 
 
 def _compose_answer(library: OwnedLibrary, question: str, language: Language) -> Reply:
+    if is_small_talk(question):
+        return Reply(WORDING[language].nothing_to_answer)
     passages = find_answer_passages(library, question)
     if not passages:
         return Reply(WORDING[language].no_lesson)
@@ -53,7 +56,7 @@ def _compose_draft(
     library: OwnedLibrary, account: str, language: Language, child_names: list[str]
 ) -> Reply:
     body = tidy_account(account, language, child_names)
-    if not split_words(body):
+    if not split_words(body) or is_small_talk(account):
         return Reply(WORDING[language].nothing_to_draft)
     if len(body) > MAX_BODY_LENGTH:
         body = account

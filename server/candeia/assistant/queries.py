@@ -27,7 +27,7 @@ _FRAMING_WORDS = {
         difficult hard problem wrong worry worried normal ok okay able seem lesson homeschool home
         exactly actually already yet instead enough whenever during feel frustrated exhausted
         overwhelmed improve difference between example kind type purpose main reason constantly
-        new older younger 4 5 6 7 8 9 10 11 12 13 14
+        new older younger create build remember 4 5 6 7 8 9 10 11 12 13 14
     """,
     Language.PORTUGUESE: """
         ensinar ensino aprender explicar explico ajudar mostrar apresentar começar treinar
@@ -39,7 +39,7 @@ _FRAMING_WORDS = {
         dificuldade difícil problema errado preocupada normal consegue consigo parece lição aula
         casa lidar exatamente afinal gente bem vez serve existe durante enquanto sinto frustrada
         exausta desanimada novo melhorar diferença exemplo tipo objetivo finalidade utilidade
-        principal motivo razão estamos vive hora 4 5 6 7 8 9 10 11 12 13 14
+        principal motivo razão estamos vive hora criar montar lembrar 4 5 6 7 8 9 10 11 12 13 14
     """,
 }
 FRAMING_TERMS = {

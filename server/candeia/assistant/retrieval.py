@@ -19,6 +19,7 @@ PAIR_WEIGHT = 1.1
 NGRAM_WEIGHT = 2.5
 EXACT_WORD_WEIGHT = 1.0
 CONTEXT_WEIGHT = 1.0
+OPENING_TERM_WEIGHT = 1.0
 LENGTH_PENALTY = 0.3
 TYPICAL_TERM_COUNT = 15
 MIN_RELATED_TERM_COUNT = 3
@@ -87,6 +88,10 @@ def _score_sentence(sentence: Sentence, query: Query) -> float:
     score = TERM_WEIGHT * query.sum_weights(terms) / length_factor
     for pair in query.term_pairs.intersection(pairwise(sentence.terms)):
         score += PAIR_WEIGHT * query.sum_weights(pair)
+    # A sentence is usually about its first term: "In history, …", "A noun names …".
+    score += OPENING_TERM_WEIGHT * query.sum_weights(
+        query.topic_terms.intersection(sentence.terms[:1])
+    )
     text = sentence.folded_text
     for word in query.words.values():
         ngram_share = sum(ngram in text for ngram in word.ngrams) / len(word.ngrams)

@@ -37,6 +37,16 @@ _OPENING = re.compile(
     )+""",
     re.I | re.X,
 )
+# "Can you record that …" and "anota aí: …" address the assistant, not the record.
+_REQUEST = re.compile(
+    r"""^(?:please\s+|por\s+favor,?\s+)?
+        (?:(?:can|could)\s+you\s+(?:please\s+)?|(?:voc[eê]\s+)?(?:pode|poderia|quero)\s+)?
+        (?:record|log|note(?:\s+down)?|write\s+down|registr(?:a|e|ar)|anot(?:a|e|ar))
+        (?:\s+(?:this|a[ií]|isso|p(?:a)?ra\s+mim|please|por\s+favor))*
+        (?:\s*[:,]\s*|\s+(?:that|que)\s+)(?P<account>.+?)\??$
+    """,
+    re.I | re.X | re.S,
+)
 _LAUGHTER = re.compile(r"\b(?:k{3,}|(?:rs){1,}(?<!\bRS)|(?:ha){2,}h?|(?:he){2,}|lol|lmao|omg)\b")
 _EMOJI = re.compile("[\U0001f300-\U0001faff\u2600-\u2668\u2670-\u27bf\ufe0f\u200d]+")
 _SEQUENCE_WORD = re.compile(
@@ -51,6 +61,7 @@ def tidy_account(account: str, language: Language, child_names: list[str]) -> st
     text = _respell_words(text, language, child_names)
     text = _EMOJI.sub(" ", _LAUGHTER.sub("", text))
     text = _OPENING.sub("", text.strip())
+    text = _OPENING.sub("", _REQUEST.sub(r"\g<account>", text))
     lines = (_tidy_punctuation(line) for line in text.split("\n"))
     return "\n".join(line for line in lines if line)
 

@@ -31,12 +31,12 @@ _RULES = {
     Language.ENGLISH: _VerbRules(
         topic_verbs=_parse_words("""
             did do doing studied studying worked working had started began finished continued
-            covered talked discussed went spent tried
+            covered talked discussed went spent tried saw
         """),
         remark_verbs=_parse_words("""
             loved liked hated enjoyed wanted needed cried complained seemed decided managed asked
             happened turned ended laughed struggled refused stayed got said left lost forgot kept
-            keeps knew thought tripped missed
+            keeps knew thought tripped missed understood remembered felt fell
         """),
         false_verbs=_parse_words("""
             hundred speed indeed sacred tired bored excited amazed surprised frustrated interested
@@ -44,12 +44,13 @@ _RULES = {
         """),
         irregular_gerunds=_parse_pairs("""
             read=reading wrote=writing drew=drawing made=making built=building sang=singing
-            saw=seeing ran=running swam=swimming found=finding took=taking told=telling
+            ran=running swam=swimming found=finding took=taking told=telling
             retold=retelling grew=growing cut=cutting put=putting dug=digging caught=catching
             rode=riding fed=feeding wove=weaving spelt=spelling froze=freezing flew=flying
             bought=buying sold=selling paid=paying tied=tying dyed=dyeing split=splitting
             rewrote=rewriting dealt=dealing held=holding shone=shining
             heard=hearing hid=hiding spun=spinning tore=tearing threw=throwing
+            gave=giving taught=teaching lit=lighting chose=choosing met=meeting ate=eating
             learnt=learning learning=learning used=using set=setting swept=sweeping
         """),
         gerund_endings=((r"(?<=..)ied$", "ying"), (r"(?<=...)ed$", "ing")),
@@ -59,20 +60,21 @@ _RULES = {
             estudou estudamos estudaram estudando trabalhou trabalhamos trabalharam comecou
             comecamos comecaram terminou terminamos terminaram continuou continuamos falamos
             conversou conversamos tivemos teve vimos fomos conseguiu conseguimos conseguiram tentou
-            tentamos passamos ficou ficamos fez fizemos fizeram fiz
+            tentamos passamos viu viram ficou ficamos fez fizemos fizeram fiz
         """),
         remark_verbs=_parse_words("""
             adorou adoramos adoraram adorei amou amamos amaram amei gostou gostamos gostaram chorou
             reclamou pediu quis cansou acordou demorou decidimos estamos vamos temos somos estou
             vou podemos queremos estavamos aproveitamos aproveitou acabou acabamos deu disse foi
             foram errou travou esqueceu perdeu perguntou rimos achei fiquei vieram chegou chegaram
+            entendeu entenderam lembrou acertou caiu saiu saimos choveu acordamos
         """),
         false_verbs=_parse_words("""
             museu europeu pneu chapeu judeu hebreu trofeu primos ultimos proximos minimos maximos
             decimos centesimos extremos volei ponei
         """),
         irregular_gerunds=_parse_pairs("""
-            leu=lendo lemos=lendo leram=lendo li=lendo viu=vendo viram=vendo pos=pondo
+            leu=lendo lemos=lendo leram=lendo li=lendo pos=pondo
             pusemos=pondo compos=compondo construimos=construindo aprendendo=aprendendo
         """),
         gerund_endings=(
@@ -85,6 +87,9 @@ _RULES = {
         ),
     ),
 }
+
+
+_PORTUGUESE_AUXILIARY = re.compile(r"consegui(?:u|mos|ram)|tent(?:ou|amos|aram)|foi|fomos|foram")
 
 
 def is_remark_verb(word: str, language: Language) -> bool:
@@ -104,4 +109,12 @@ def get_title_form(word: str, language: Language) -> str | None:
             gerund, replacement_count = re.subn(pattern, ending, word.lower())
             if replacement_count:
                 return gerund
+    return None
+
+
+def convert_infinitive(word: str, previous_word: str, language: Language) -> str | None:
+    """Return the gerund of the Portuguese infinitive in "conseguiu ler" or "fomos pescar"."""
+    follows_auxiliary = _PORTUGUESE_AUXILIARY.fullmatch(fold_text(previous_word))
+    if language is Language.PORTUGUESE and follows_auxiliary and re.fullmatch(r"\w*[aei]r", word):
+        return f"{word[:-1]}ndo"
     return None

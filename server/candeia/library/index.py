@@ -38,6 +38,7 @@ class Sentence:
     """From `join_words`."""
     terms: tuple[str, ...]
     heading_terms: tuple[str, ...]
+    is_table_row: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -130,7 +131,9 @@ def _index_lesson(item: LibraryItem, markdown: str, is_home_method: bool) -> Ind
         heading_terms = tuple(extract_terms(paragraph.heading, item.language))
         for text in split_sentences(paragraph.text):
             terms = tuple(extract_terms(text, item.language))
-            sentences.append(Sentence(text, join_words(text), terms, heading_terms))
+            sentences.append(
+                Sentence(text, join_words(text), terms, heading_terms, paragraph.is_table_row)
+            )
     title_terms = tuple(extract_terms(f"{item.lesson_title} {item.module}", item.language))
     return IndexedLesson(item, is_home_method, title_terms, tuple(sentences))
 

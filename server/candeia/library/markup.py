@@ -36,6 +36,7 @@ class FileReference:
 class Paragraph:
     heading: str
     text: str
+    is_table_row: bool = False
 
 
 def find_file_references(markdown: str) -> Iterator[FileReference]:
@@ -93,17 +94,23 @@ def remove_repeated_blocks(markdown: str, title: str) -> str:
 
 
 def extract_paragraphs(markdown: str) -> Iterator[Paragraph]:
-    """Yield the plain text of each paragraph, list item and table row."""
+    """Yield the plain text of each paragraph and list item, and each table row with its labels."""
     heading = ""
+    labels: list[str] = []
     cells: list[str] = []
     for opening, block in pairwise(_parser.parse(markdown)):
         text = _extract_text(block.children or [])
         if opening.type == "heading_open":
             heading = text
-        elif opening.type in ("th_open", "td_open"):
-            cells.append(text)
+        elif block.type == "table_open":
+            labels = []
+        elif opening.type == "th_open":
+            labels.append(text)
+        elif opening.type == "td_open":
+            cells.append(": ".join(filter(None, (labels[len(cells)], text))) if text else "")
         elif block.type == "tr_close":
-            yield Paragraph(heading, ", ".join(cells))
+            if any(cells):
+                yield Paragraph(heading, "; ".join(filter(None, cells)), is_table_row=True)
             cells = []
         elif text:
             yield Paragraph(heading, text)

@@ -46,6 +46,8 @@ _PORTUGUESE_ENDINGS = [
         ("ns", "m"),
     )
 ]
+# Snowball leaves the plural of some short words whole, such as "erros" and "anos".
+_SHORT_PLURAL_ENDING = re.compile("(?<=..[aeo])s$")
 _STEMMER_NAMES = {Language.ENGLISH: "english", Language.PORTUGUESE: "portuguese"}
 _WORD = re.compile(r"[^\W_]+")
 _SENTENCE_BOUNDARY = re.compile(r"(?:(?<=[.!?…])|(?<=[.!?…][\"”)]))\s+(?=[\"“(]?[A-ZÀ-Ý0-9])")
@@ -94,7 +96,8 @@ def stem_word(folded_word: str, language: Language) -> str:
             if replacement_count:
                 break
     # A stemmer holds state, so threads cannot share one.
-    return fold_text(snowballstemmer.stemmer(_STEMMER_NAMES[language]).stemWord(word))
+    stem = fold_text(snowballstemmer.stemmer(_STEMMER_NAMES[language]).stemWord(word))
+    return _SHORT_PLURAL_ENDING.sub("", stem) if language is Language.PORTUGUESE else stem
 
 
 def detect_language(text: str, default: Language) -> Language:

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.assistant import ask_question, get_cited_titles, get_history
 from tests.support.library import build_lesson, grant_lessons, import_owned_files
 
@@ -64,3 +66,30 @@ def test_history_drops_the_citation_of_a_revoked_lesson(member):
     grant_lessons(member, "Observe first")
 
     assert get_cited_titles(get_history(member)["items"][0]) == ["Observe first"]
+
+
+@pytest.mark.parametrize("text", ["Hi, how are you?", "What is your name?", "thank you so much"])
+def test_small_talk_gets_an_invitation_to_ask(member, text):
+    assert ask_question(member, text).json["text"].startswith("I am here to help.")
+
+
+def test_question_after_a_greeting_is_answered(member):
+    import_owned_files(member, FILES)
+
+    reply = ask_question(member, "Hi! What does a seed need to sprout?").json
+
+    assert get_cited_titles(reply)[0] == "How seeds grow"
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_text"),
+    [
+        ("What is a noun?", "A noun names a thing."),
+        ("What about the fox?", "Noun: fox; Verb: jumped."),
+    ],
+)
+def test_table_row_is_quoted_only_as_the_best_match(member, question, expected_text):
+    body = "A noun names a thing.\n\n| Noun | Verb |\n| - | - |\n| fox | jumped |"
+    import_owned_files(member, {"a.md": build_lesson(body)})
+
+    assert ask_question(member, question).json["text"] == expected_text

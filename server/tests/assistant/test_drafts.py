@@ -44,8 +44,9 @@ def test_subject_is_learned_from_the_library(member):
     assert describe_day(member, "we tried the berimbau").json["draft"]["subject"] == "art"
 
 
-def test_message_without_words_gets_no_draft(member):
-    assert describe_day(member, "?! 😀").json["draft"] is None
+@pytest.mark.parametrize("text", ["?! 😀", "Thanks!", "muito obrigada"])
+def test_message_without_an_activity_gets_no_draft(member, text):
+    assert describe_day(member, text).json["draft"] is None
 
 
 @pytest.mark.parametrize(
@@ -56,6 +57,9 @@ def test_message_without_words_gets_no_draft(member):
         ("ok so i read ,then we drew", "en", "I read. Then we drew."),
         ("WE COUNTED TO 100!!!", "en", "We counted to 100."),
         ("it weighed 1.5 kg, cost 2,50", "en", "It weighed 1.5 kg, cost 2,50."),
+        ("Hi! Can you record that we read a fable?", "en", "We read a fable."),
+        ("anota aí: hj o tomas leu", "pt-BR", "O Tomás leu."),
+        ("record players fascinate him", "en", "Record players fascinate him."),
         ("today was hard\n\nbut we read", "en", "Today was hard.\nBut we read."),
     ],
 )
@@ -71,6 +75,15 @@ def test_account_is_tidied(account, language, expected):
         ("O Tomás mediu os feijões que plantamos.", "pt-BR", "Medindo os feijões que plantamos"),
         ("Não pintou o mapa.", "pt-BR", "Não pintou o mapa"),
         ("He spent ages watching the ants.", "en", "Watching the ants"),
+        ("Li pra eles a fábula da cigarra.", "pt-BR", "Lendo a fábula da cigarra"),
+        ("Conseguiu ler uma frase inteira.", "pt-BR", "Lendo uma frase inteira"),
+        ("Terminamos A Ilha do Tesouro.", "pt-BR", "A Ilha do Tesouro"),
+        ("Vimos a onça e o tamanduá.", "pt-BR", "A onça e o tamanduá"),
+        ("Math: long division.", "en", "Long division"),
+        ("We found out where Peru is.", "en", "Finding out where Peru is"),
+        ("We read how children worked in mines.", "en", "Reading how children worked in mines"),
+        ("We watched the film and Grandpa cried.", "en", "Watching the film"),
+        ("She read the story of the lost sheep.", "en", "Reading the story of the lost sheep"),
         ("Fomos ao museu do café, foi ótimo.", "pt-BR", "Museu do café"),
     ],
 )

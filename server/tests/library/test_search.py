@@ -66,3 +66,9 @@ def test_index_follows_an_import_by_another_process(app, member, media_directory
     subprocess.run(command, env=os.environ | environment, check=True, capture_output=True)
 
     assert search_titles(member, "tadpole") == ["How seeds grow"]
+
+
+def test_plural_of_a_short_word_finds_its_singular(member):
+    import_owned_files(member, {"a.md": build_lesson("Marque um erro.", language="pt")})
+
+    assert search_titles(member, "erros") == ["How seeds grow"]
