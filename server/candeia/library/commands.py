@@ -13,7 +13,7 @@ library_group = AppGroup("library", help="Manage the publisher's library.")
 
 def _print_progress(paths: list[str]) -> Iterator[str]:
     for number, path in enumerate(paths, start=1):
-        click.echo(f"[{number}/{len(paths)}] {path}", err=True)
+        click.echo(f"[{number}/{len(paths)}] {click.format_filename(path)}", err=True)
         yield path
 
 

@@ -1,6 +1,9 @@
 """Parses and validates the YAML block at the start of a lesson."""
 
+import re
+from collections import Counter
 from collections.abc import Mapping
+from difflib import get_close_matches
 from enum import StrEnum
 from typing import Any
 
@@ -46,6 +49,11 @@ _ALIASES: dict[str, Mapping[str, StrEnum]] = {
 }
 
 
+# YAML would read "title: Lesson #3" as "Lesson", followed by a comment.
+_UNQUOTED_HASH = re.compile(r"""^\w+ *: +[^"'\s#].* #\S""", re.MULTILINE)
+_FIELD_NAME = re.compile(r"^(\w+) *:", re.MULTILINE)
+
+
 class LessonError(Exception):
     """The cause for which one lesson file cannot be imported."""
 
@@ -67,6 +75,13 @@ class FrontMatter(BaseModel):
         folded_value = fold_text(value).strip()
         return _ALIASES[str(info.field_name)].get(folded_value, folded_value)
 
+    @field_validator("attachments", mode="before")
+    @classmethod
+    def wrap_single_path(cls, value: object) -> object:
+        if isinstance(value, str):
+            return [value] if value else []
+        return value
+
 
 def split_front_matter(text: str) -> tuple[FrontMatter, str]:
     """Return the front matter and the Markdown that follows it."""
@@ -84,6 +99,9 @@ def split_front_matter(text: str) -> tuple[FrontMatter, str]:
 
 
 def _parse_fields(block: str) -> dict[str, object]:
+    # YAML takes neither a tab nor a no-break space as a separator.
+    block = re.sub(r"[\t\u00a0]", " ", block)
+    _check_no_value_is_dropped(block)
     try:
         # BaseLoader keeps every value as text: the default reads the title "3:30" as 210.
         fields = yaml.load(block, yaml.BaseLoader)
@@ -95,6 +113,17 @@ def _parse_fields(block: str) -> dict[str, object]:
     if not isinstance(fields, dict):
         raise LessonError("the front matter is not a list of `name: value` lines")
     return {name.strip().lower(): value for name, value in fields.items()}
+
+
+def _check_no_value_is_dropped(block: str) -> None:
+    if match := _UNQUOTED_HASH.search(block):
+        raise LessonError(f"quote the value that holds a # ({match[0]}…)")
+    for name, count in Counter(_FIELD_NAME.findall(block.lower())).items():
+        if count > 1:
+            raise LessonError(f"{name} appears {count} times in the front matter")
+        # Other unknown fields are ignored, and a misspelt required one is reported as missing.
+        if name != "attachments" and get_close_matches(name, ["attachments"], cutoff=0.8):
+            raise LessonError(f"{name} is not a field; write attachments")
 
 
 def _describe_field_error(detail: Mapping[str, Any]) -> str:

@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Any
 from uuid import uuid4
 
+from click import format_filename
 from pydantic_core import to_json
 from sqlalchemy import select, text
 from sqlalchemy.dialects.postgresql import insert
@@ -58,7 +59,7 @@ def read_lessons(
         try:
             lesson = source_directory.read_lesson(path)
         except (LessonError, OSError) as error:
-            problems.append(f"{path}: {error}")
+            problems.append(f"{format_filename(path)}: {error}")
             continue
         lessons.append(lesson)
         first_path = first_paths.setdefault(fold_text(lesson.front_matter.model_dump_json()), path)

@@ -5,7 +5,6 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
-from urllib.parse import urlsplit
 
 from markdown_it import MarkdownIt
 from markdown_it.token import Token
@@ -21,6 +20,8 @@ class _Parser(MarkdownIt):
 
 
 _parser = _Parser("commonmark").enable(["table", "strikethrough"])
+# A scheme of one letter is a Windows drive.
+_WEB_ADDRESS = re.compile(r"[a-z][a-z0-9+.-]+:|//", re.I)
 _ENTITY = re.compile(r"&#?\w+;")
 _HARMLESS_HTML = re.compile(r"<!--.*?-->|<br\s*/?>", re.I | re.S)
 
@@ -119,9 +120,9 @@ def extract_paragraphs(markdown: str) -> Iterator[Paragraph]:
 def _is_attachment_link(token: Token) -> bool:
     if token.type != "link_open":
         return False
-    destination = urlsplit(str(token.attrs["href"]))
-    is_web_address = len(destination.scheme) > 1 or bool(destination.netloc)
-    return not is_web_address and destination.path.lower()[-3:] not in ("", ".md")
+    destination = str(token.attrs["href"])
+    path = re.split("[?#]", destination)[0]
+    return not _WEB_ADDRESS.match(destination) and path.lower()[-3:] not in ("", ".md")
 
 
 def _find_link_end(tokens: list[Token], start_index: int) -> int:

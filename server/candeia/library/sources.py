@@ -53,6 +53,8 @@ class SourceDirectory:
         )
 
     def read_lesson(self, source_path: str) -> LessonSource:
+        if source_path != source_path.encode(errors="replace").decode():
+            raise LessonError("the path is not UTF-8 text; rename the file or its directory")
         front_matter, markdown = split_front_matter(self._read_text(source_path))
         # Text pasted from a word processor can hold no other space, and would then never wrap.
         markdown = decode_entities(markdown).replace("\u00a0", " ")

@@ -1,3 +1,6 @@
+import os
+import sys
+
 import pytest
 
 from tests.support.library import (
@@ -108,8 +111,10 @@ def test_prune_deletes_lessons_that_the_directory_lacks(app, staff):
         build_lesson(stage="Elementary", subject="SCIENCE", language="EN"),
         build_lesson().replace("stage:", "Stage:").replace("title:", "TITLE:"),
         build_lesson(subject="Ciências", order="01"),
+        build_lesson().replace("title: ", "title:\u00a0").replace("order: ", "order:\t"),
+        build_lesson(attachments="", author="Rita", order="1 # the first"),
     ],
-    ids=["Windows", "value case", "name case", "Portuguese value"],
+    ids=["Windows", "value case", "name case", "Portuguese value", "spaces", "unused fields"],
 )
 def test_other_spellings_of_a_file_import_the_same(app, text):
     import_files(app, {"a.md": build_lesson()})
@@ -141,6 +146,9 @@ def test_title_that_yaml_could_read_as_another_type_stays_text(member, title):
         (build_lesson(subject="alchemy"), "subject is 'alchemy'"),
         (build_lesson(order="first"), "order is 'first'"),
         (build_lesson(title="Roots: a study"), "the front matter is not valid YAML"),
+        (build_lesson(title="Lesson #3"), "quote the value that holds a #"),
+        (build_lesson(Title="Roots"), "title appears 2 times"),
+        (build_lesson(attachment="chart.pdf"), "attachment is not a field"),
         (build_lesson("", title="Empty"), "the lesson has no text"),
         (build_lesson("![](none.jpg)"), "image none.jpg is not a file"),
         (build_lesson("![](a.md)"), "image a.md is damaged"),
@@ -172,3 +180,24 @@ def test_sample_library_spans_every_stage_and_subject(member, language):
     assert len(items) >= 24
     assert len({item["stage"] for item in items}) == 4
     assert len({item["subject"] for item in items}) == 7
+
+
+def test_single_attachment_needs_no_list(member):
+    files = {"a.md": build_lesson(attachments="chart.pdf")} | ILLUSTRATED_FILES
+
+    [item] = import_owned_files(member, files)
+
+    assert [file["title"] for file in member.get(item["contentPath"]).json["files"]] == ["chart"]
+
+
+def test_malformed_web_link_is_not_an_attachment(member):
+    [item] = import_owned_files(member, {"a.md": build_lesson("See [this](http://[site).")})
+
+    assert member.get(item["contentPath"]).json["files"] == []
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="other systems store only Unicode names")
+def test_file_name_in_a_windows_code_page_is_refused_with_its_cause(app):
+    result = import_files(app, {os.fsdecode("lição.md".encode("cp850")): build_lesson()})
+
+    assert "li\ufffd\ufffdo.md: the path is not UTF-8" in result.output
