@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { brandColors } from '../../config/colors';
 import { spacing } from '../../config/layout';
 import { createStyles } from '../../hooks/useTheme';
-import { BrandGradient } from '../ui/HeroCard';
+import { OfflineBanner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
@@ -30,46 +32,59 @@ export function AuthLayout({ title, isWelcome, onBack, children }: AuthLayoutPro
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <KeyboardAwareScrollView
-      bounces={false}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={styles.screen}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <BrandGradient style={[styles.brand, { paddingTop: insets.top + (isWelcome ? 36 : 16) }]}>
-        <Logo size={isWelcome ? 92 : 60} />
-        <Text variant={isWelcome ? 'display' : 'title'} color="onBrand">
-          {t('common.appName')}
-        </Text>
-        {isWelcome && (
-          <Text color="onBrandSecondary" isCentered>
-            {t('auth.tagline')}
+      {/* Fixed, so that the light status bar stays over it when the form scrolls. */}
+      <LinearGradient
+        colors={brandColors.gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0.55 }}
+        style={styles.backdrop}
+      />
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.brand, isWelcome && styles.welcomeBrand]}>
+          <Logo size={isWelcome ? 92 : 60} />
+          <Text variant={isWelcome ? 'display' : 'title'} color="onBrand" allowFontScaling={false}>
+            {t('common.appName')}
           </Text>
-        )}
-        {onBack && (
-          <View style={[styles.backButton, { top: insets.top + 4 }]}>
-            <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-          </View>
-        )}
-      </BrandGradient>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + 24 }]}>
-        <Text role="heading" variant="title" style={styles.title}>
-          {title}
-        </Text>
-        {children}
-      </View>
-    </KeyboardAwareScrollView>
+          {isWelcome && (
+            <Text color="onBrandSecondary" isCentered maxFontSizeMultiplier={1.4}>
+              {t('auth.tagline')}
+            </Text>
+          )}
+          {onBack && (
+            <View style={styles.backButton}>
+              <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+            </View>
+          )}
+        </View>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + 24 }]}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <OfflineBanner message={t('auth.offline')} />
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  brand: { alignItems: 'center', gap: 6, paddingHorizontal: 36, paddingBottom: PANEL_RADIUS + 34 },
-  backButton: { position: 'absolute', left: spacing.gutter - 2 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '75%' },
+  content: { flexGrow: 1 },
+  brand: { alignItems: 'center', gap: 6, paddingTop: 16, paddingHorizontal: 36, paddingBottom: 34 },
+  welcomeBrand: { paddingTop: 36 },
+  backButton: { position: 'absolute', top: 4, left: spacing.gutter - 2 },
   panel: {
+    flexGrow: 1,
     gap: spacing.gutter,
-    marginTop: -PANEL_RADIUS,
     paddingTop: 26,
     paddingHorizontal: 20,
     borderTopLeftRadius: PANEL_RADIUS,

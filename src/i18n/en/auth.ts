@@ -47,6 +47,7 @@ export const auth = {
     expired:
       'Your plan has ended. Your records are safe, and everything returns as soon as the publisher renews it.',
     none: 'This account has no plan yet. Once the publisher activates it, tap Refresh to begin.',
+    account: 'Account',
     status: 'Plan status',
     endDate: 'End date',
     contact: 'Contact the publisher',

@@ -41,13 +41,15 @@ export const auth: typeof english.auth = {
     confirm: 'Sair mesmo assim',
     unsentTitle_one: '{{count}} alteração não foi sincronizada',
     unsentTitle_other: '{{count}} alterações não foram sincronizadas',
-    unsentMessage: 'Elas ficam neste celular e só serão enviadas quando você entrar aqui de novo.',
+    unsentMessage:
+      'O que falta enviar fica neste celular e só segue quando você entrar aqui de novo.',
   },
   planInactive: {
     title: 'Assinatura inativa',
     expired:
-      'Sua assinatura terminou. Seus registros estão guardados, e tudo volta assim que a editora renová-la.',
-    none: 'Esta conta ainda não tem assinatura. Quando a editora ativá-la, toque em Atualizar para começar.',
+      'Sua assinatura terminou. Seus registros estão guardados, e tudo volta assim que a editora a renovar.',
+    none: 'Esta conta ainda não tem assinatura. Quando a editora a ativar, toque em Atualizar para começar.',
+    account: 'Conta',
     status: 'Situação',
     endDate: 'Data de término',
     contact: 'Fale com a editora',

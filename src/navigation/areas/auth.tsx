@@ -1,5 +1,6 @@
 import { AccountLoadingScreen } from '../../screens/auth/AccountLoadingScreen';
-import { OnboardingScreen } from '../../screens/auth/OnboardingScreen';
+import { OnboardingChildScreen } from '../../screens/auth/OnboardingChildScreen';
+import { OnboardingProfileScreen } from '../../screens/auth/OnboardingProfileScreen';
 import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
 import { PlanInactiveScreen } from '../../screens/auth/PlanInactiveScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
@@ -9,12 +10,13 @@ import { Stack } from '../Stack';
 
 export type AuthParamList = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { email: string };
   PasswordReset: { email: string };
   AccountLoading: undefined;
   PlanInactive: undefined;
   InactiveDataDeletion: undefined;
-  Onboarding: undefined;
+  OnboardingProfile: undefined;
+  OnboardingChild: undefined;
 };
 
 /** The only screens that exist in each phase before Home. */
@@ -33,5 +35,10 @@ export const gateScreens = {
       <Stack.Screen name="InactiveDataDeletion" component={DataDeletionScreen} />
     </>
   ),
-  onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
+  onboarding: (
+    <>
+      <Stack.Screen name="OnboardingProfile" component={OnboardingProfileScreen} />
+      <Stack.Screen name="OnboardingChild" component={OnboardingChildScreen} />
+    </>
+  ),
 };

@@ -3,16 +3,18 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EmailField } from '../../components/auth/EmailField';
-import { Banner, OfflineBanner } from '../../components/ui/Banner';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { passwordResetSchema } from '../../domain/credentials';
 import { useRequestPasswordResetMutation } from '../../generated/api';
+import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PasswordResetScreen({ navigation, route }: ScreenProps<'PasswordReset'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [requestReset, { isSuccess, originalArgs }] = useRequestPasswordResetMutation();
   const form = useForm({ resolver: zodResolver(passwordResetSchema), defaultValues: route.params });
   const [submit, isSubmitting] = useSubmit(form, (passwordResetRequest) =>
@@ -31,7 +33,6 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
   }
   return (
     <AuthLayout title={t('auth.reset.title')} onBack={navigation.goBack}>
-      <OfflineBanner message={t('auth.offline')} />
       <Text color="secondaryText">{t('auth.reset.message')}</Text>
       <EmailField
         control={form.control}
@@ -39,7 +40,12 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
         returnKeyType="send"
         onSubmitEditing={() => submit()}
       />
-      <Button label={t('auth.reset.submit')} onPress={submit} isLoading={isSubmitting} />
+      <Button
+        label={t('auth.reset.submit')}
+        onPress={submit}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+      />
     </AuthLayout>
   );
 }

@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Stack';
-import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { CodedError } from '../../domain/failures';
 import { useGetPublisherInfoQuery } from '../../generated/api';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAction } from '../../hooks/useAction';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useAccount, useAppDispatch } from '../../hooks/useStore';
+import { useAccount, useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { refreshAccount } from '../../store/accountSlice';
 
 export function PlanInactiveScreen({ navigation }: ScreenProps<'PlanInactive'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { format } = useDateFormatter();
   const dispatch = useAppDispatch();
   const { email, planStatus, planEndsAt } = useAccount();
@@ -33,25 +32,21 @@ export function PlanInactiveScreen({ navigation }: ScreenProps<'PlanInactive'>) 
 
   return (
     <AuthLayout title={t('auth.planInactive.title')}>
-      <OfflineBanner message={t('auth.offline')} />
       <Text color="secondaryText">
         {t(planStatus === 'expired' ? 'auth.planInactive.expired' : 'auth.planInactive.none')}
       </Text>
       <RowGroup>
+        <ListRow icon="person" title={t('auth.planInactive.account')} subtitle={email} />
         <ListRow
-          icon="person"
+          icon="ribbon"
+          tone="warning"
           title={t('auth.planInactive.status')}
-          subtitle={email}
-          trailing={
-            <Column>
-              <Tag tone="warning" label={t(`auth.planStatuses.${planStatus}`)} />
-            </Column>
-          }
+          subtitle={t(`auth.planStatuses.${planStatus}`)}
         />
         {planEndsAt && (
           <ListRow
             icon="calendar"
-            tone="history"
+            tone="math"
             title={t('auth.planInactive.endDate')}
             subtitle={format(planEndsAt, 'longDate')}
           />
@@ -72,6 +67,7 @@ export function PlanInactiveScreen({ navigation }: ScreenProps<'PlanInactive'>) 
           label={t('auth.planInactive.refresh')}
           onPress={refresh}
           isLoading={isRefreshing}
+          isDisabled={!isOnline}
         />
         <Button variant="secondary" label={t('auth.signOut.action')} onPress={signOut} />
         <Button

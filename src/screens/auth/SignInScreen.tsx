@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EmailField } from '../../components/auth/EmailField';
-import { Banner, OfflineBanner } from '../../components/ui/Banner';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/Field';
 import { Column, Row } from '../../components/ui/Stack';
@@ -13,11 +13,13 @@ import { TextLink } from '../../components/ui/TextLink';
 import { signInSchema } from '../../domain/credentials';
 import { useSignInMutation } from '../../generated/api';
 import { useRuntimeManager } from '../../hooks/useRuntime';
+import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const runtimeManager = useRuntimeManager();
   const runtimeState = runtimeManager.getState();
   const [signIn, { error }] = useSignInMutation();
@@ -32,7 +34,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <AuthLayout isWelcome title={t('auth.signIn.title')}>
-      <OfflineBanner message={t('auth.offline')} />
       {runtimeState.status === 'open' && runtimeState.didSessionExpire && (
         <Banner tone="primary" icon="key-outline" message={t('auth.signIn.sessionExpired')} />
       )}
@@ -58,14 +59,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
         />
       </Column>
-      <Button label={t('auth.signIn.submit')} onPress={submit} isLoading={isSubmitting} />
+      <Button
+        label={t('auth.signIn.submit')}
+        onPress={submit}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+      />
       <Row gap={4} justify="center" wraps>
         <Text variant="control" weight="regular" color="secondaryText">
           {t('auth.signIn.newHere')}
         </Text>
         <TextLink
           label={t('auth.signIn.createAccount')}
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
         />
       </Row>
     </AuthLayout>

@@ -4,23 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EmailField } from '../../components/auth/EmailField';
 import { LegalLinks } from '../../components/auth/LegalLinks';
-import { OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CheckboxField } from '../../components/ui/CheckboxField';
 import { TextField } from '../../components/ui/TextField';
 import { signUpSchema } from '../../domain/credentials';
 import { useSignUpMutation } from '../../generated/api';
 import { useRuntimeManager } from '../../hooks/useRuntime';
+import { useIsOnline } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/types';
 
-export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const runtimeManager = useRuntimeManager();
   const [signUp] = useSignUpMutation();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { email: '', password: '', acceptsTerms: false },
+    defaultValues: { email: route.params.email, password: '', acceptsTerms: false },
   });
   const [submit, isSubmitting] = useSubmit(form, async (signUpRequest) => {
     await runtimeManager.signIn(await signUp({ signUpRequest }).unwrap());
@@ -28,7 +29,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
 
   return (
     <AuthLayout title={t('auth.signUp.title')} onBack={navigation.goBack}>
-      <OfflineBanner message={t('auth.offline')} />
       <EmailField
         control={form.control}
         name="email"
@@ -46,7 +46,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         returnKeyType="done"
       />
       <CheckboxField control={form.control} name="acceptsTerms" label={t('auth.signUp.accept')} />
-      <Button label={t('auth.signUp.submit')} onPress={submit} isLoading={isSubmitting} />
+      <Button
+        label={t('auth.signUp.submit')}
+        onPress={submit}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+      />
       <LegalLinks />
     </AuthLayout>
   );
