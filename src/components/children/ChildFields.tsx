@@ -27,6 +27,7 @@ export function ChildFields({ form }: Pick<ReturnType<typeof useChildForm>, 'for
         name="name"
         label={t('children.form.name')}
         autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="done"
         lengthLimit={MAX_NAME_LENGTH}
       />

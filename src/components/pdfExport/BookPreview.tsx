@@ -1,25 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { spacing } from '../../config/layout';
 import type { StoredRecord } from '../../domain/entities';
 import { startsMonth, type Book } from '../../domain/pdfExport/book';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Photo } from '../photos/Photo';
-import { BrandGradient } from '../ui/HeroCard';
 import { List } from '../ui/List';
-import { Logo } from '../ui/Logo';
-import { ProgressBar } from '../ui/ProgressBar';
 import { SectionLabel } from '../ui/SectionLabel';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const PAPER_RADIUS = 8;
+import { BookCover } from './BookCover';
+import { BookPage, PAGE_RADIUS } from './BookPage';
 
 /** The document's content in native views, so that it needs no rendering to be shown. */
-export function BookPreview({ book }: { book: Book }) {
+export function BookPreview({ book, header }: { book: Book; header?: ReactNode }) {
   const { t } = useTranslation();
   const { records } = book;
   const countLabel = t('records.count', { count: records.length });
@@ -32,60 +30,15 @@ export function BookPreview({ book }: { book: Book }) {
       }))}
       getKey={({ record }) => record.id}
       renderItem={(row) => <Entry {...row} />}
+      bottomPadding={spacing.smallGap}
       header={
         <>
+          {header}
           <SectionLabel label={`${t('pdfExport.preview')} · ${countLabel}`} />
-          <Cover book={book} />
+          <BookCover book={book} />
         </>
       }
     />
-  );
-}
-
-function Cover({ book }: { book: Book }) {
-  const { t } = useTranslation();
-  const { formatRange } = useDateFormatter();
-  const styles = useStyles();
-  const { child, range, taughtDayCount, subjectCounts } = book;
-  const maxCount = subjectCounts[0]?.count ?? 0;
-  return (
-    <View style={[styles.paper, styles.paperTop, styles.paperBottom]}>
-      <BrandGradient style={styles.hero}>
-        <Logo size={44} />
-        <Text variant="section" color="onBrandSecondary" isCentered>
-          {t('pdfExport.document.title')}
-        </Text>
-        <Text role="heading" variant="title" color="onBrand" isCentered>
-          {child.name}
-        </Text>
-        <Text variant="metadata" color="onBrandSecondary" isCentered>
-          {t(`stages.${child.stage}`)} · {formatRange(range)}
-        </Text>
-      </BrandGradient>
-      <Column gap={6} style={styles.summary}>
-        <Text variant="control" weight="semibold">
-          {taughtDayCount} {t('records.summary.taughtDays', { count: taughtDayCount })}
-        </Text>
-        {subjectCounts.map(({ subject, count }) => (
-          <Row key={subject}>
-            <Text variant="metadata" style={styles.subjectName}>
-              {t(`subjects.${subject}`)}
-            </Text>
-            <Column fills>
-              <ProgressBar
-                label={t(`subjects.${subject}`)}
-                value={count}
-                total={maxCount}
-                tone={subject}
-              />
-            </Column>
-            <Text variant="metadata" style={styles.subjectCount}>
-              {count}
-            </Text>
-          </Row>
-        ))}
-      </Column>
-    </View>
   );
 }
 
@@ -96,14 +49,12 @@ function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: b
   const { t } = useTranslation();
   const { format } = useDateFormatter();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View
-      style={[
-        styles.paper,
-        styles.entry,
-        props.startsMonth && styles.paperTop,
-        props.endsMonth ? styles.paperBottom : styles.joined,
-      ]}
+    <BookPage
+      hasTop={props.startsMonth}
+      hasBottom={props.endsMonth}
+      style={[styles.entry, !props.endsMonth && styles.joined]}
     >
       {props.startsMonth && (
         <Text role="heading" variant="cardTitle" color="primary" style={styles.month}>
@@ -113,9 +64,9 @@ function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: b
       <Touchable
         testID="export-entry"
         onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
-        style={styles.record}
+        style={[styles.record, isLargeText && styles.stackedRecord]}
       >
-        <Column fills gap={1}>
+        <Column fills={!isLargeText} gap={1}>
           <Text variant="caption" weight="regular" color="secondaryText">
             {format(record.date, 'shortDayMonth')} · {t(`subjects.${record.subject}`)}
           </Text>
@@ -130,42 +81,21 @@ function Entry(props: { record: StoredRecord; startsMonth: boolean; endsMonth: b
           <Photo photoPath={record.photoPath} size="thumbnail" style={styles.photo} />
         )}
       </Touchable>
-    </View>
+    </BookPage>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  paper: {
-    marginHorizontal: spacing.smallGap,
-    overflow: 'hidden',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  paperTop: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: PAPER_RADIUS,
-    borderTopRightRadius: PAPER_RADIUS,
-  },
-  paperBottom: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: PAPER_RADIUS,
-    borderBottomRightRadius: PAPER_RADIUS,
-  },
-  // Cancels the list's gap, so that a month's records read as one sheet.
+  // Cancels the list's gap, so that a month's records read as one page.
   joined: { marginBottom: -spacing.gap },
-  hero: { alignItems: 'center', gap: 4, padding: 20 },
-  summary: { padding: spacing.gutter },
-  subjectName: { width: '32%' },
-  subjectCount: { minWidth: 26, textAlign: 'right' },
   entry: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   record: { flexDirection: 'row', gap: spacing.gap },
+  stackedRecord: { flexDirection: 'column' },
   month: {
     paddingTop: spacing.gutter,
     paddingBottom: 4,
     borderBottomWidth: 2,
     borderBottomColor: colors.tones.primary.tint,
   },
-  photo: { width: 76, height: 64, borderRadius: PAPER_RADIUS },
+  photo: { width: 76, height: 64, borderRadius: PAGE_RADIUS },
 }));

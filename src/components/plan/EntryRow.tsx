@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { radii, sizes, spacing } from '../../config/layout';
 import type { PlanEntry } from '../../domain/plan/entries';
+import type { Subject } from '../../generated/api';
 import { useEntryLabels } from '../../hooks/plan/useEntryLabels';
 import { useOpenEntry } from '../../hooks/plan/usePlanActions';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStyles } from '../../hooks/useTheme';
 import { SUBJECT_ICONS } from '../subjects';
 import { Card } from '../ui/Card';
@@ -21,8 +23,10 @@ const TITLE_COLORS = { done: 'secondaryText', overdue: 'danger', pending: 'text'
 
 function EntryRowContent({ entry }: { entry: PlanEntry }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const openEntry = useOpenEntry();
-  const { status, stepLabel, overdueLabel, accessibleLabel } = useEntryLabels(entry);
+  const { status, stepLabel, overdueLabel, accessibleLabel, accessibleHint } =
+    useEntryLabels(entry);
   const { item, lesson, unit, child } = entry;
   const isOverdue = status === 'overdue';
 
@@ -31,16 +35,11 @@ function EntryRowContent({ entry }: { entry: PlanEntry }) {
       <Row gap={0}>
         <Touchable
           aria-label={overdueLabel ? `${accessibleLabel}, ${overdueLabel}` : accessibleLabel}
+          accessibilityHint={accessibleHint}
           onPress={() => openEntry(entry)}
           style={styles.content}
         >
-          {isOverdue ? (
-            <View style={styles.overdueTile}>
-              <Icon name="alert-circle" size={22} color="danger" />
-            </View>
-          ) : (
-            <IconTile icon={SUBJECT_ICONS[unit.subject]} tone={unit.subject} />
-          )}
+          {!isCompact && <EntryTile subject={unit.subject} isOverdue={isOverdue} />}
           <Column fills gap={1}>
             <Text variant="cardTitle" color={TITLE_COLORS[status]} numberOfLines={3}>
               {lesson.title}
@@ -68,8 +67,21 @@ function EntryRowContent({ entry }: { entry: PlanEntry }) {
         {/* The key closes the menu when the list recycles this row for another item. */}
         <EntryMenu key={item.id} entry={entry} />
       </Row>
-      <LibraryLink lesson={lesson} inset={spacing.cardPadding + sizes.tile + spacing.gap} />
+      <LibraryLink
+        lesson={lesson}
+        inset={spacing.cardPadding + (isCompact ? 0 : sizes.tile + spacing.gap)}
+      />
     </Card>
+  );
+}
+
+function EntryTile({ subject, isOverdue }: { subject: Subject; isOverdue: boolean }) {
+  const styles = useStyles();
+  if (!isOverdue) return <IconTile icon={SUBJECT_ICONS[subject]} tone={subject} />;
+  return (
+    <View style={styles.overdueTile}>
+      <Icon name="alert-circle" size={22} color="danger" />
+    </View>
   );
 }
 

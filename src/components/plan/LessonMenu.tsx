@@ -5,11 +5,12 @@ import { buildDeletion } from '../../domain/changes';
 import { buildLessonMove, type LessonProgress } from '../../domain/plan/units';
 import type { Lesson } from '../../generated/api';
 import { useAction } from '../../hooks/useAction';
-import { useRuntime, useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 import { ActionSheet } from '../ui/ActionSheet';
 import { useDialog } from '../ui/Dialog';
-import { IconButton } from '../ui/IconButton';
+import { OptionSheet } from '../ui/OptionSheet';
+import type { SheetProps } from '../ui/Sheet';
 
 export interface LessonProps {
   progress: LessonProgress;
@@ -17,14 +18,15 @@ export interface LessonProps {
   lessons: Lesson[];
 }
 
-export function LessonMenu({ progress: { lesson, itemCount }, lessons }: LessonProps) {
+export function LessonMenu(props: LessonProps & Omit<SheetProps, 'title'>) {
+  const { progress, lessons, isOpen, onClose } = props;
+  const { lesson, itemCount } = progress;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
   const { sync } = useRuntime();
-  const { OptionPicker } = useServices();
   const saveWithUndo = useSaveWithUndo();
-  const [openOverlay, setOpenOverlay] = useState<'menu' | 'position' | null>(null);
+  const [isChoosingPosition, setIsChoosingPosition] = useState(false);
   const index = lessons.indexOf(lesson);
 
   const [moveLesson] = useAction((targetIndex: number) =>
@@ -44,16 +46,10 @@ export function LessonMenu({ progress: { lesson, itemCount }, lessons }: LessonP
 
   return (
     <>
-      <IconButton
-        isPlain
-        icon="ellipsis-vertical"
-        label={t('plan.optionsFor', { title: lesson.title })}
-        onPress={() => setOpenOverlay('menu')}
-      />
       <ActionSheet
-        isOpen={openOverlay === 'menu'}
+        isOpen={isOpen}
         title={lesson.title}
-        onClose={() => setOpenOverlay(null)}
+        onClose={onClose}
         actions={[
           {
             label: t('plan.lessons.addToDay'),
@@ -81,7 +77,7 @@ export function LessonMenu({ progress: { lesson, itemCount }, lessons }: LessonP
             label: t('plan.lessons.moveToPosition'),
             icon: 'swap-vertical',
             isDisabled: lessons.length === 1,
-            onPress: () => setOpenOverlay('position'),
+            onPress: () => setIsChoosingPosition(true),
           },
           {
             label: t('common.delete'),
@@ -91,17 +87,17 @@ export function LessonMenu({ progress: { lesson, itemCount }, lessons }: LessonP
           },
         ]}
       />
-      {openOverlay === 'position' && (
-        <OptionPicker
+      {isChoosingPosition && (
+        <OptionSheet
           isOpen
           title={t('plan.lessons.moveToPosition')}
           options={lessons.map(({ title }, position) => ({
-            value: String(position),
+            value: position,
             label: `${position + 1}. ${title}`,
           }))}
-          value={String(index)}
-          onSelect={(position) => moveLesson(Number(position))}
-          onClose={() => setOpenOverlay(null)}
+          value={index}
+          onSelect={moveLesson}
+          onClose={() => setIsChoosingPosition(false)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/layout';
@@ -6,8 +7,10 @@ import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { FailedSyncTag } from './FailedSyncTag';
 import { LessonMenu, type LessonProps } from './LessonMenu';
 import { LibraryLink } from './LibraryLink';
@@ -20,19 +23,22 @@ export function LessonRow({ progress, lessons }: LessonProps) {
   const styles = useStyles();
   const today = useToday();
   const { lesson, itemCount, doneItemCount, nextDate, isDone } = progress;
+  // An id, so that the menu closes when the list recycles this row for another lesson.
+  const [menuLessonId, setMenuLessonId] = useState<string | null>(null);
+  const openMenu = () => setMenuLessonId(lesson.id);
   const isOverdue = nextDate !== null && nextDate < today;
   const details = [
     isOverdue && t('plan.today.overdue'),
     nextDate && formatRelativeDate(nextDate),
     itemCount > 0
-      ? t('plan.doneCount', { done: doneItemCount, total: itemCount })
+      ? t('plan.doneCount', { done: doneItemCount, count: itemCount })
       : t('plan.lessons.unplanned'),
   ];
 
   return (
     <Card testID="plan-lesson" style={styles.card}>
       <Row gap={0}>
-        <Row fills gap={spacing.gap} style={styles.content}>
+        <Touchable onPress={openMenu} style={styles.content}>
           <View style={[styles.marker, isDone && styles.doneMarker]}>
             {isDone ? (
               <Icon name="checkmark" size={18} color="success" />
@@ -49,10 +55,21 @@ export function LessonRow({ progress, lessons }: LessonProps) {
             </Text>
             <FailedSyncTag entityId={lesson.id} />
           </Column>
-        </Row>
-        {/* The key closes the menu when the list recycles this row for another lesson. */}
-        <LessonMenu key={lesson.id} progress={progress} lessons={lessons} />
+        </Touchable>
+        <IconButton
+          isPlain
+          icon="ellipsis-vertical"
+          label={t('plan.optionsFor', { title: lesson.title })}
+          onPress={openMenu}
+        />
       </Row>
+      <LessonMenu
+        key={lesson.id}
+        progress={progress}
+        lessons={lessons}
+        isOpen={menuLessonId === lesson.id}
+        onClose={() => setMenuLessonId(null)}
+      />
       <LibraryLink lesson={lesson} inset={spacing.cardPadding + MARKER_SIZE + spacing.gap} />
     </Card>
   );
@@ -60,7 +77,14 @@ export function LessonRow({ progress, lessons }: LessonProps) {
 
 const useStyles = createStyles((colors) => ({
   card: { gap: 0, padding: 0, marginBottom: -4, borderRadius: radii.button },
-  content: { paddingLeft: spacing.cardPadding, paddingVertical: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingLeft: spacing.cardPadding,
+    paddingVertical: 10,
+  },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,

@@ -13,11 +13,13 @@ export function MovePreview({ moves }: { moves: Move[] }) {
       items={[...moves].sort((first, second) => compareEntries(first.entry, second.entry))}
       describeItem={({ entry: { item, lesson, child }, dueDate }) => ({
         title: lesson.title,
-        subtitle: `${t(`plan.steps.${item.step}`)} · ${child.name}`,
-        detail: t('plan.moveDates', {
-          from: format(item.dueDate, 'shortWeekdayDayMonth'),
-          to: format(dueDate, 'shortWeekdayDayMonth'),
-        }),
+        subtitle: [
+          `${t(`plan.steps.${item.step}`)} · ${child.name}`,
+          t('plan.moveDates', {
+            from: format(item.dueDate, 'shortWeekdayDayMonth'),
+            to: format(dueDate, 'shortWeekdayDayMonth'),
+          }),
+        ].join('\n'),
       })}
     />
   );

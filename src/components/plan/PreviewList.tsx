@@ -11,7 +11,7 @@ const ADDED_ROW_COUNT = 20;
 interface PreviewListProps<Item> {
   summary: string;
   items: Item[];
-  describeItem: (item: Item) => { title: string; subtitle: string; detail?: string };
+  describeItem: (item: Item) => { title: string; subtitle: string };
 }
 
 /** What saving a bulk action would do: a summary, and the first of its rows. */

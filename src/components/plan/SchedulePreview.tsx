@@ -19,8 +19,10 @@ export function SchedulePreview({ items, lessons }: { items: NewItem[]; lessons:
       items={[...days]}
       describeItem={([date, dayItems]) => ({
         title: lessons.find(({ id }) => id === dayItems[0]?.lessonId)?.title ?? '',
-        subtitle: dayItems.map(({ step }) => t(`plan.steps.${step}`)).join(' · '),
-        detail: formatRelativeDate(date),
+        subtitle: [
+          formatRelativeDate(date),
+          ...dayItems.map(({ step }) => t(`plan.steps.${step}`)),
+        ].join(' · '),
       })}
     />
   );

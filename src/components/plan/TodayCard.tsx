@@ -10,7 +10,7 @@ export function TodayCard({ day }: { day: PlanDay }) {
   const { format } = useDateFormatter();
   const total = day.entries.length;
   const count = day.pendingEntries.length;
-  const progressLabel = t('plan.doneCount', { done: total - count, total });
+  const progressLabel = t('plan.doneCount', { done: total - count, count: total });
   const idleTitle = t(day.isDayOff ? 'plan.dayOff' : 'plan.today.unplanned');
   return (
     <HeroCard watermark="sunny">

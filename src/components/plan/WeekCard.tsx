@@ -22,11 +22,12 @@ const LONG_PRESS_MS = DRAG_HOLD_MS - 30;
 export function WeekCard({ entry }: { entry: PlanEntry }) {
   const styles = useStyles();
   const openEntry = useOpenEntry();
-  const { status, accessibleLabel } = useEntryLabels(entry);
+  const { status, accessibleLabel, accessibleHint } = useEntryLabels(entry);
   return (
     <Card testID="plan-item" style={[styles.card, status === 'overdue' && styles.overdueCard]}>
       <Touchable
         aria-label={accessibleLabel}
+        accessibilityHint={accessibleHint}
         delayLongPress={LONG_PRESS_MS}
         onLongPress={signalImpact}
         onPress={() => openEntry(entry)}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/layout';
 import type { StoredRecord } from '../../domain/entities';
 import { buildExcerpt } from '../../domain/text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTables } from '../../store/entitySelectors';
 import { Photo } from '../photos/Photo';
@@ -21,6 +22,7 @@ interface RecordCardProps {
 
 export const RecordCard = memo(function RecordCard({ record, foldedQuery }: RecordCardProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const childName = useAppSelector((state) => selectTables(state).children[record.childId]?.name);
   return (
     <Card
@@ -50,15 +52,19 @@ export const RecordCard = memo(function RecordCard({ record, foldedQuery }: Reco
             foldedQuery={foldedQuery}
           />
         </Column>
-        {record.photoPath && (
+        {record.photoPath && !isLargeText && (
           <Photo photoPath={record.photoPath} size="thumbnail" style={styles.thumbnail} />
         )}
       </Row>
+      {record.photoPath && isLargeText && (
+        <Photo photoPath={record.photoPath} size="thumbnail" style={styles.wideThumbnail} />
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   child: { flexGrow: 1, flexBasis: 48, marginLeft: 2 },
+  wideThumbnail: { height: 140 },
   thumbnail: { width: 84, height: 92 },
 });

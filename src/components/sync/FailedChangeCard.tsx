@@ -30,14 +30,26 @@ export function FailedChangeCard({ mutation }: { mutation: FailedMutation }) {
     return findEntityName(entry, tables) ?? t(`sync.collections.${entry.collection}`);
   }
 
-  const [fix] = useAction(async () => {
-    if (record) navigation.navigate('RecordEditor', { recordId: entityId });
-    else if (cause === 'invalid' && collection === 'children') {
-      navigation.navigate('ChildEditor', { childId: entityId });
-    } else await sync.saveChanges([{ collection, entityId, kind, fields: {} }]);
+  /** An edit replaces the failed change. Where no edit can help, it is sent again as it is. */
+  const [fixChange] = useAction(async () => {
+    const needsEdit = record !== undefined || (cause === 'invalid' && kind !== 'delete');
+    switch (needsEdit && collection) {
+      case 'records':
+        return navigation.navigate('RecordEditor', { recordId: entityId });
+      case 'children':
+        return navigation.navigate('ChildEditor', { childId: entityId });
+      case 'units':
+        return navigation.navigate('UnitEditor', { unitId: entityId });
+      case 'lessons':
+        return navigation.navigate('RenameLesson', { lessonId: entityId });
+      case 'planItems':
+        return navigation.navigate('PlanItemEditor', { itemId: entityId });
+      default:
+        return sync.saveChanges([{ collection, entityId, kind, fields: {} }]);
+    }
   });
 
-  const [discard] = useAction(async () => {
+  const [discardChange] = useAction(async () => {
     const dependants = findDependentMutations(store.getState().queue.mutations, [mutation]).filter(
       (dependant) => dependant.entityId !== entityId,
     );
@@ -69,9 +81,14 @@ export function FailedChangeCard({ mutation }: { mutation: FailedMutation }) {
       </Text>
       <FieldRow>
         {(record || cause !== 'deleted') && (
-          <Button isCompact label={t(`sync.fixes.${cause}`)} onPress={fix} />
+          <Button isCompact label={t(`sync.fixes.${cause}`)} onPress={fixChange} />
         )}
-        <Button isCompact variant="secondary" label={t('sync.discard.action')} onPress={discard} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('sync.discard.action')}
+          onPress={discardChange}
+        />
       </FieldRow>
     </Card>
   );

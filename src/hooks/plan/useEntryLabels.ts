@@ -23,5 +23,6 @@ export function useEntryLabels(entry: PlanEntry) {
     stepLabel,
     overdueLabel: status === 'overdue' ? describeDueDate() : null,
     accessibleLabel: parts.join(', '),
+    accessibleHint: t(status === 'done' ? 'plan.hints.openRecord' : 'plan.hints.complete'),
   };
 }

@@ -1,5 +1,6 @@
 export const pdfExport = {
   title: 'Export PDF',
+  shortTitle: 'PDF',
   preview: 'Preview',
   share: 'Share or save PDF',
   sharePart: 'Share or save part {{number}}',
@@ -12,6 +13,7 @@ export const pdfExport = {
   empty: {
     title: 'No records in this period',
     message: 'Choose another period or another child.',
+    showYear: 'Show school year {{year}}',
   },
   part: 'Part {{number}} of {{total}}',
   partsMessage: 'A PDF holds up to {{limit}} records, so this period comes in {{total}} parts.',

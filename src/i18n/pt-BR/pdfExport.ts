@@ -2,9 +2,10 @@ import type * as english from '../en/pdfExport';
 
 export const pdfExport: typeof english.pdfExport = {
   title: 'Exportar PDF',
+  shortTitle: 'PDF',
   preview: 'Prévia',
   share: 'Compartilhar ou salvar PDF',
-  sharePart: 'Compartilhar ou salvar a parte {{number}}',
+  sharePart: 'Compartilhar a parte {{number}}',
   quarters: {
     first: '1º trimestre',
     second: '2º trimestre',
@@ -14,6 +15,7 @@ export const pdfExport: typeof english.pdfExport = {
   empty: {
     title: 'Nenhum registro neste período',
     message: 'Escolha outro período ou outra criança.',
+    showYear: 'Ver o ano letivo {{year}}',
   },
   part: 'Parte {{number}} de {{total}}',
   partsMessage:

@@ -6,8 +6,8 @@ export const sync: typeof english.sync = {
   failed: 'Não enviado',
   review: 'Revisar',
   offline: 'As alterações ficam salvas neste celular',
-  offlinePending_one: '{{count}} alteração será enviada quando a conexão voltar',
-  offlinePending_other: '{{count}} alterações serão enviadas quando a conexão voltar',
+  offlinePending_one: '{{count}} alteração aguarda envio',
+  offlinePending_other: '{{count}} alterações aguardam envio',
   retrying_one: '{{count}} alteração está salva neste celular. Vamos continuar tentando enviá-la.',
   retrying_other:
     '{{count}} alterações estão salvas neste celular. Vamos continuar tentando enviá-las.',

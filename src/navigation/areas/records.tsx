@@ -21,7 +21,8 @@ export type RecordsParamList = {
   ChildEditor: { childId?: string };
   RecordDetail: { recordId: string };
   RecordEditor: RecordEditorParams;
-  PdfExport: undefined;
+  /** A null `childId` opens the child of the latest record. */
+  PdfExport: { childId: string | null };
   FailedChanges: undefined;
 };
 

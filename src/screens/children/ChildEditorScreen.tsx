@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChildFields } from '../../components/children/ChildFields';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
@@ -10,33 +11,35 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/types';
-import { selectTables } from '../../store/entitySelectors';
+import { selectActiveChildren } from '../../store/entitySelectors';
 
 export function ChildEditorScreen({ navigation, route }: ScreenProps<'ChildEditor'>) {
   const { t } = useTranslation();
   const toast = useToast();
   const { childId } = route.params;
-  const child = useAppSelector((state) =>
-    childId ? selectTables(state).children[childId] : undefined,
-  );
+  const child = useAppSelector(selectActiveChildren).find(({ id }) => id === childId);
   const { form, saveChild } = useChildForm(child);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const isMissing = childId !== undefined && !child;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty && !isMissing);
 
   function closeEditor() {
     allowLeaving();
     navigation.goBack();
   }
 
-  const [deleteChild] = useDeleteChild(closeEditor);
+  const [deleteChild, isDeleting] = useDeleteChild(closeEditor);
   const [submit, isSubmitting] = useSubmit(form, async (fields) => {
     await saveChild(fields);
     toast.showSuccess(t('children.saved'));
     closeEditor();
   });
 
+  const title = t(childId ? 'children.edit' : 'children.add');
+  if (isMissing && !isDeleting) return <NotFoundScreen title={title} />;
+
   return (
     <ScrollScreen
-      header={<StackHeader isClosable title={t(childId ? 'children.edit' : 'children.add')} />}
+      header={<StackHeader isClosable title={title} />}
       footer={<Button label={t('children.save')} onPress={submit} isLoading={isSubmitting} />}
     >
       <ChildFields form={form} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChildCard } from '../../components/children/ChildCard';
 import { ChildrenIllustration } from '../../components/children/ChildrenIllustration';
+import { FirstPullState } from '../../components/sync/FirstPullState';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -10,12 +11,13 @@ import { Footer, Screen } from '../../components/ui/Screen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { selectActiveChildren } from '../../store/entitySelectors';
+import { selectActiveChildren, selectHasSnapshot } from '../../store/entitySelectors';
 
 export function ChildrenScreen({ navigation }: ScreenProps<'Children'>) {
   const { t } = useTranslation();
   const { sync } = useRuntime();
   const children = useAppSelector(selectActiveChildren);
+  const hasSnapshot = useAppSelector(selectHasSnapshot);
   const addButton = (
     <Button
       icon="add"
@@ -36,13 +38,17 @@ export function ChildrenScreen({ navigation }: ScreenProps<'Children'>) {
           />
         )}
         empty={
-          <EmptyState
-            illustration={<ChildrenIllustration />}
-            title={t('children.empty.title')}
-            message={t('children.empty.message')}
-          >
-            {addButton}
-          </EmptyState>
+          hasSnapshot ? (
+            <EmptyState
+              illustration={<ChildrenIllustration />}
+              title={t('children.empty.title')}
+              message={t('children.empty.message')}
+            >
+              {addButton}
+            </EmptyState>
+          ) : (
+            <FirstPullState />
+          )
         }
         onRefresh={sync.synchronize}
       />

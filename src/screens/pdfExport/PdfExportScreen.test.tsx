@@ -112,3 +112,11 @@ test('a failed print says what to try', async () => {
 
   expect(await screen.findByText(/choose a shorter period/)).toBeOnTheScreen();
 });
+
+test('an empty school year offers the year of the latest record', async () => {
+  await openExport([{ date: '2026-11-03' }]);
+
+  await pressControl('Show school year 2026');
+
+  expect(await screen.findByText('Preview · 1 record')).toBeOnTheScreen();
+});

@@ -1,34 +1,31 @@
-import { Fragment, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BookPreview } from '../../components/pdfExport/BookPreview';
+import { BookParts } from '../../components/pdfExport/BookParts';
 import { ExportFilters } from '../../components/pdfExport/ExportFilters';
-import { ExportFooter } from '../../components/pdfExport/ExportFooter';
 import { RecordsIllustration } from '../../components/records/RecordsIllustration';
-import { Banner } from '../../components/ui/Banner';
-import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
 import { Screen, ScrollScreen, Toolbar } from '../../components/ui/Screen';
 import { getSchoolYearRange, getYear } from '../../domain/dates';
-import { buildBooks, MAX_EXPORT_RECORD_COUNT } from '../../domain/pdfExport/book';
+import { buildBooks } from '../../domain/pdfExport/book';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/types';
 import { selectChildrenWithHistory, selectRecords } from '../../store/entitySelectors';
 
-export function PdfExportScreen() {
+export function PdfExportScreen({ route }: ScreenProps<'PdfExport'>) {
   const { t } = useTranslation();
   const today = useToday();
   const records = useAppSelector(selectRecords);
   const children = useAppSelector(selectChildrenWithHistory);
-  const [childId, setChildId] = useState(records[0]?.childId);
+  const [childId, setChildId] = useState(route.params.childId ?? records[0]?.childId);
   const [range, setRange] = useState(getSchoolYearRange(getYear(today)));
-  const [partIndex, setPartIndex] = useState(0);
   const child = children.find(({ id }) => id === childId) ?? children[0];
   const books = useMemo(
     () => (child ? buildBooks(records, child, range) : []),
     [child, range, records],
   );
-  const book = books[partIndex] ?? books[0];
 
   const header = (
     <>
@@ -47,47 +44,32 @@ export function PdfExportScreen() {
     </>
   );
 
-  if (!book) {
+  if (books.length === 0) {
+    const latestRecord = records.find((record) => record.childId === child?.id);
+    const latestYear = latestRecord && getYear(latestRecord.date);
     return (
       <ScrollScreen header={header}>
         <EmptyState
           illustration={<RecordsIllustration />}
           title={t('pdfExport.empty.title')}
           message={t('pdfExport.empty.message')}
-        />
+        >
+          {latestYear && (
+            <Button
+              variant="secondary"
+              label={t('pdfExport.empty.showYear', { year: latestYear })}
+              onPress={() => setRange(getSchoolYearRange(latestYear))}
+            />
+          )}
+        </EmptyState>
       </ScrollScreen>
     );
   }
 
-  // Choosing another book scrolls the preview to its cover and cancels an export in progress.
-  const bookKey = [book.child.id, range.startDate, range.endDate, book.partNumber].join();
-  const total = books.length;
   return (
     <Screen header={header}>
-      {total > 1 && (
-        <Toolbar>
-          <Banner
-            tone="primary"
-            icon="documents-outline"
-            message={t('pdfExport.partsMessage', { limit: MAX_EXPORT_RECORD_COUNT, total })}
-          />
-          <ChipRow>
-            {books.map(({ partNumber }, index) => (
-              <Chip
-                key={partNumber}
-                role="radio"
-                label={t('pdfExport.part', { number: partNumber, total })}
-                isSelected={partNumber === book.partNumber}
-                onPress={() => setPartIndex(index)}
-              />
-            ))}
-          </ChipRow>
-        </Toolbar>
-      )}
-      <Fragment key={bookKey}>
-        <BookPreview book={book} />
-        <ExportFooter book={book} />
-      </Fragment>
+      {/* The key returns to the cover of the first part, and cancels an export in progress. */}
+      <BookParts key={[child?.id, range.startDate, range.endDate].join()} books={books} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { MonthView } from '../../components/plan/MonthView';
 import { PlanPlaceholder } from '../../components/plan/PlanPlaceholder';
 import { PlanTools } from '../../components/plan/PlanTools';
@@ -12,14 +11,12 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScrollScreen, Toolbar } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column, Row } from '../../components/ui/Stack';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectHasUnits } from '../../store/planSelectors';
 import { PLAN_VIEWS, setPlanView } from '../../store/planViewSlice';
-
-/** Below it, a third header button would cut the title. The tools menu also opens the units. */
-const MIN_WIDTH_FOR_UNITS_BUTTON = 350;
 
 export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
   const { t } = useTranslation();
@@ -27,7 +24,8 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
   const today = useToday();
   const view = useAppSelector((state) => state.planView.view);
   const hasUnits = useAppSelector(selectHasUnits);
-  const { width } = useWindowDimensions();
+  // A third header button would cut the title. The tools menu also opens the units.
+  const isCompact = useIsCompact();
   // Null follows today, so that the week and the month roll over at midnight too.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const selection = {
@@ -41,7 +39,7 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
         title={t('tabs.Plan')}
         actions={
           hasUnits &&
-          width >= MIN_WIDTH_FOR_UNITS_BUTTON && (
+          !isCompact && (
             <IconButton
               icon="albums-outline"
               label={t('plan.units.title')}

@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
 import { ScrollScreen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
+import { useToast } from '../../components/ui/Toast';
 import { MAX_TITLE_LENGTH } from '../../config/limits';
 import { buildUpdate } from '../../domain/changes';
 import { lessonFormSchema } from '../../domain/plan/units';
@@ -25,6 +26,7 @@ export function RenameLessonScreen({ route }: ScreenProps<'RenameLesson'>) {
 
 function RenameForm({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation();
+  const toast = useToast();
   const { sync } = useRuntime();
   const form = useForm({
     resolver: zodResolver(lessonFormSchema),
@@ -32,7 +34,10 @@ function RenameForm({ lesson }: { lesson: Lesson }) {
   });
   const [submit, isSubmitting] = usePlanSubmit(
     form,
-    (fields) => sync.saveChanges([buildUpdate('lessons', lesson, fields)]),
+    async (fields) => {
+      await sync.saveChanges([buildUpdate('lessons', lesson, fields)]);
+      toast.showSuccess(t('plan.lessons.renamed'));
+    },
     form.formState.isDirty,
   );
 

@@ -8,11 +8,11 @@ async function openUnit() {
 }
 
 function listLessonTitles() {
-  return screen
-    .getAllByTestId('plan-lesson')
-    .map((row) =>
-      within(row).getByRole('button').props.accessibilityLabel.replace('Options for ', ''),
-    );
+  return screen.getAllByTestId('plan-lesson').map((row) =>
+    within(row)
+      .getByRole('button', { name: /^Options/ })
+      .props.accessibilityLabel.replace('Options for ', ''),
+  );
 }
 
 describe('repeating on Wednesdays', () => {
@@ -136,6 +136,15 @@ describe('a unit', () => {
     await pressControl('Save');
 
     expect(await listSynced(app, 'lessons', 'title')).toEqual(['The fox']);
+  });
+
+  test('tapping a lesson opens its menu', async () => {
+    await openPlan({ Fox: null });
+    await openUnit();
+
+    await pressElement(await screen.findByText('Fox'));
+
+    expect(await screen.findByRole('button', { name: /Add to a day/ })).toBeOnTheScreen();
   });
 
   test('a copy for a sibling has the lessons and no dates', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChildAvatar } from '../../components/children/ChildAvatar';
 import { ShareRecordButton } from '../../components/community/ShareRecordButton';
+import { NotFoundScreen } from '../../components/NotFoundScreen';
 import { ExpandablePhoto } from '../../components/photos/Photo';
 import { CompletionBanner } from '../../components/plan/CompletionBanner';
 import { SubjectTag } from '../../components/subjects';
@@ -9,7 +10,6 @@ import { SyncStatusTag } from '../../components/sync/SyncStatusTag';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { useDialog } from '../../components/ui/Dialog';
-import { NotFoundState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { ScrollScreen } from '../../components/ui/Screen';
@@ -49,13 +49,7 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
     navigation.goBack();
   });
 
-  if (!record) {
-    return (
-      <ScrollScreen header={<StackHeader title={t('records.detailTitle')} />}>
-        {!isDeleting && <NotFoundState />}
-      </ScrollScreen>
-    );
-  }
+  if (!record) return isDeleting ? null : <NotFoundScreen title={t('records.detailTitle')} />;
   return (
     <ScrollScreen
       header={
@@ -82,7 +76,7 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
         <SubjectTag subject={record.subject} />
         <SyncStatusTag entityId={recordId} />
       </Row>
-      <Text role="heading" variant="title" selectable>
+      <Text role="heading" variant="title" selectable maxFontSizeMultiplier={1.6}>
         {record.title}
       </Text>
       <Row>

@@ -1,19 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildChildFields, buildRecordFields } from '../../../dev/testing/fields';
+import { createFamilyApp } from '../../../dev/testing/family';
+import { buildRecordFields } from '../../../dev/testing/fields';
 import {
   advanceTime,
-  createTestApp,
   pressControl,
   pressElement,
   renderApp,
   typeText,
 } from '../../../dev/testing/renderApp';
-
-async function createFamily() {
-  const app = await createTestApp();
-  const childId = app.api.syncServer.addEntity('children', buildChildFields());
-  return { ...app, childId };
-}
 
 async function fillNewRecord(title = 'The beans sprouted') {
   await pressControl('New record');
@@ -35,7 +29,7 @@ async function killApp({ services }) {
 }
 
 test('an empty form names each missing field', async () => {
-  renderApp(await createFamily());
+  renderApp(await createFamilyApp());
   await pressControl('New record');
 
   await pressControl('Save record');
@@ -45,7 +39,7 @@ test('an empty form names each missing field', async () => {
 });
 
 test('a title over the limit is refused and stays as typed', async () => {
-  renderApp(await createFamily());
+  renderApp(await createFamilyApp());
   await fillNewRecord('x'.repeat(121));
 
   await pressControl('Save record');
@@ -55,7 +49,7 @@ test('a title over the limit is refused and stays as typed', async () => {
 });
 
 test('tapping Save twice saves one record', async () => {
-  renderApp(await createFamily());
+  renderApp(await createFamilyApp());
   await fillNewRecord();
   const saveButton = screen.getByRole('button', { name: 'Save record' });
 
@@ -66,7 +60,7 @@ test('tapping Save twice saves one record', async () => {
 });
 
 test('a failed write shows an error and keeps the text', async () => {
-  const app = await createFamily();
+  const app = await createFamilyApp();
   renderApp(app);
   await fillNewRecord();
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
@@ -82,7 +76,7 @@ test('a failed write shows an error and keeps the text', async () => {
 });
 
 test('a draft and its photo are restored after the app is killed with the camera open', async () => {
-  const app = await createFamily();
+  const app = await createFamilyApp();
   const { photoPicker } = app.services;
   const photo = await photoPicker.pickPhoto('camera');
   photoPicker.pickPhoto = () => new Promise(() => {});
@@ -99,7 +93,7 @@ test('a draft and its photo are restored after the app is killed with the camera
 });
 
 test('a discarded draft is not restored', async () => {
-  const app = await createFamily();
+  const app = await createFamilyApp();
   renderApp(app);
   await fillNewRecord();
   await pressControl('Close');
@@ -113,7 +107,7 @@ test('a discarded draft is not restored', async () => {
 });
 
 test('a denied camera offers the gallery', async () => {
-  const app = await createFamily();
+  const app = await createFamilyApp();
   const { photoPicker } = app.services;
   const photo = await photoPicker.pickPhoto('gallery');
   photoPicker.pickPhoto = async (source) => (source === 'camera' ? { status: 'denied' } : photo);
@@ -128,7 +122,7 @@ test('a denied camera offers the gallery', async () => {
 });
 
 test('an edit sends only the changed field', async () => {
-  const app = await createFamily();
+  const app = await createFamilyApp();
   app.api.syncServer.addEntity('records', buildRecordFields(app.childId));
   renderApp(app);
   await pressControl(/The beans sprouted/);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordCard } from '../../components/records/RecordCard';
 import { RecordDateHeader } from '../../components/records/RecordDateHeader';
@@ -14,6 +14,7 @@ import { Screen, ScrollScreen } from '../../components/ui/Screen';
 import { insertDateHeaders } from '../../domain/records/list';
 import { EMPTY_RECORD_FILTER, filterRecords } from '../../domain/records/search';
 import { foldText } from '../../domain/text';
+import { useRecordFilter } from '../../hooks/records/useRecordFilter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/types';
@@ -23,10 +24,17 @@ export function RecordListScreen({ navigation }: TabScreenProps<'Record'>) {
   const { t } = useTranslation();
   const { sync } = useRuntime();
   const records = useAppSelector(selectRecords);
-  const [filter, setFilter] = useState(EMPTY_RECORD_FILTER);
+  const [filter, setFilter] = useRecordFilter();
   // Not deferred: FlashList keeps the row indices of an interrupted render, and then throws.
   const rows = useMemo(() => insertDateHeaders(filterRecords(records, filter)), [records, filter]);
   const foldedQuery = foldText(filter.query);
+
+  function openNewRecord() {
+    const { childId, subject } = filter;
+    const prefill = childId === null ? { subject } : { subject, childIds: [childId] };
+    navigation.navigate('RecordEditor', { prefill });
+  }
+
   const header = (
     <>
       <TabHeader title={t('tabs.Record')} />
@@ -56,7 +64,9 @@ export function RecordListScreen({ navigation }: TabScreenProps<'Record'>) {
         }
         header={
           <>
-            {filter.query === '' && <YearSummaryCard records={records} />}
+            {filter.query === '' && (
+              <YearSummaryCard records={records} exportChildId={filter.childId} />
+            )}
             <RecordFilters filter={filter} onChange={setFilter} />
           </>
         }
@@ -64,10 +74,7 @@ export function RecordListScreen({ navigation }: TabScreenProps<'Record'>) {
         onRefresh={sync.synchronize}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
-      <FloatingButton
-        label={t('records.new')}
-        onPress={() => navigation.navigate('RecordEditor', {})}
-      />
+      {rows.length > 0 && <FloatingButton label={t('records.new')} onPress={openNewRecord} />}
     </Screen>
   );
 }
