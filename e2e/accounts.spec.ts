@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import accounts from '../dev/accounts.json';
 import { API_URL, createChild, createMember, createTokens, PASSWORD, setPlan } from './support/api';
 import {
-  chooseDate,
-  chooseOption,
   expect,
   getField,
   getText,
@@ -13,6 +11,7 @@ import {
   signIn,
   test,
 } from './support/app';
+import { fillChild } from './support/children';
 
 test('a new account with an active plan sees onboarding and has no records', async ({ page }) => {
   const member = await createMember(null);
@@ -76,9 +75,7 @@ test('onboarding saves the name, the region and a first child', async ({ page })
   await page.getByRole('searchbox').fill('santa barbara doeste');
   await pressButton(page, "Santa Bárbara d'Oeste, SP");
   await pressButton(page, 'Continue');
-  await getField(page, 'Name').fill('Clara');
-  await chooseDate(page, 'Birth date', '2020-05-02');
-  await chooseOption(page, 'Stage', 'Literacy');
+  await fillChild(page, { name: 'Clara', birthDate: '2020-05-02', stage: 'Literacy' });
   await pressButton(page, 'Add child');
 
   await openTab(page, 'More');

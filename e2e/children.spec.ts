@@ -1,23 +1,11 @@
 import { createChild, createMember, createRecord, listRecords } from './support/api';
-import {
-  chooseDate,
-  chooseOption,
-  choosePhoto,
-  expect,
-  getField,
-  getText,
-  openApp,
-  openTab,
-  pressButton,
-  test,
-} from './support/app';
+import { choosePhoto, expect, getText, openApp, openTab, pressButton, test } from './support/app';
+import { fillChild } from './support/children';
 import { fillNewRecord, getRecordCard } from './support/records';
 
 async function submitNewChild(page, birthDate) {
   await pressButton(page, 'Add a child');
-  await getField(page, 'Name').fill('Bento');
-  await chooseDate(page, 'Birth date', birthDate);
-  await chooseOption(page, 'Stage', 'Elementary');
+  await fillChild(page, { name: 'Bento', birthDate, stage: 'Elementary' });
   await pressButton(page, 'Save child');
 }
 

@@ -1,5 +1,6 @@
 import { API_URL, createChild, createMember, createRecord, getSeedMember } from '../support/api';
-import { choosePhoto, expect, getText, openApp, openTab, pressButton, test } from '../support/app';
+import { choosePhoto, expect, getField, getText, openApp, pressButton, test } from '../support/app';
+import { createFamily, openAppAtFixedTime } from '../support/plan';
 import { fillNewRecord, getRecordCard } from '../support/records';
 import { captureScreen } from './capture';
 
@@ -7,6 +8,12 @@ test('record list and detail', async ({ page }) => {
   await openApp(page, await getSeedMember('member'));
   await expect(getRecordCard(page, 'The beans sprouted').getByRole('img')).toBeVisible();
   await captureScreen(page, 'record-list');
+  await pressButton(page, 'All children');
+  await captureScreen(page, 'record-child-filter');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Subject');
+  await captureScreen(page, 'record-subject-filter');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Any date');
   await captureScreen(page, 'record-date-filter');
   await pressButton(page, 'Close');
@@ -15,6 +22,9 @@ test('record list and detail', async ({ page }) => {
   await pressButton(page, 'Clear filters');
   await getRecordCard(page, 'The beans sprouted').click();
   await captureScreen(page, 'record-detail');
+  await pressButton(page, 'Open photo');
+  await captureScreen(page, 'record-photo');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Delete record');
   await captureScreen(page, 'record-delete');
 });
@@ -33,6 +43,36 @@ test('record editor', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Bento' }).click();
   await choosePhoto(page);
   await captureScreen(page, 'record-editor');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'record-editor-discard');
+  await page.reload();
+  await getField(page, 'Title').fill('The beans sprouted in all three cups. '.repeat(4));
+  await pressButton(page, 'Save record');
+  await captureScreen(page, 'record-editor-restored-too-long');
+});
+
+test('deleted records', async ({ page }) => {
+  const { member, child } = await createFamily();
+  const record = await createRecord(member, child);
+  await createRecord(member, child, { title: 'Cursive loops' });
+  await openAppAtFixedTime(page, member);
+  await getRecordCard(page, 'Cursive loops').click();
+  await pressButton(page, 'Delete record');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'record-deleted');
+  await getRecordCard(page, record.title).click();
+  await member.request('DELETE', `/records/${record.id}`);
+  await expect(getText(page, 'This is no longer available')).toBeVisible();
+  await captureScreen(page, 'record-not-found');
+});
+
+test('a server that cannot be reached', async ({ page }) => {
+  await openApp(page, (await createFamily()).member);
+  await fillNewRecord(page, 'The beans sprouted');
+  await page.route(`${API_URL}/sync*`, (route) => route.abort());
+  await pressButton(page, 'Save record');
+  await expect(page.getByText('We will keep trying')).toBeVisible();
+  await captureScreen(page, 'record-list-retrying');
 });
 
 test('record list before it has records', async ({ page }) => {
@@ -74,17 +114,8 @@ test('offline and failed changes', async ({ page, context }) => {
   await captureScreen(page, 'record-list-failed');
   await pressButton(page, 'Review');
   await captureScreen(page, 'failed-changes');
-});
-
-test('children', async ({ page }) => {
-  await openApp(page, await getSeedMember('member'));
-  await openTab(page, 'More');
-  await expect(page.getByRole('button', { name: 'Clara' })).toBeVisible();
-  await captureScreen(page, 'more');
-  await pressButton(page, 'See all');
-  await captureScreen(page, 'children');
-  await page.getByRole('button', { name: 'Bento' }).click();
-  await captureScreen(page, 'child-editor');
-  await pressButton(page, 'Delete child');
-  await captureScreen(page, 'child-delete');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'failed-change-discard');
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await captureScreen(page, 'failed-changes-empty');
 });

@@ -93,6 +93,8 @@ test('three lost responses of each kind leave one record with one photo', async 
 
   await expect.poll(() => device.queue, { timeout: 60_000 }).toEqual([]);
   expect((await listRecords(member)).map((record) => record.photoPath)).toEqual([...uploadedPaths]);
+  const { items: achievements } = await member.request('GET', '/achievements');
+  expect(achievements).toContainEqual(expect.objectContaining({ key: 'records_10', progress: 1 }));
 });
 
 test('a photo uploads after the cache directory is emptied', async ({ family }) => {
