@@ -8,7 +8,6 @@ from typing import Any
 from uuid import uuid4
 
 import time_machine
-from flask import current_app
 from sqlalchemy import select, update
 
 from candeia.achievements.models import AchievementUnlock
@@ -33,12 +32,10 @@ BADGE_AGE = timedelta(days=14)
 def seed_community(context: SeedContext) -> None:
     sample = json.loads(Path(__file__).with_name("community.json").read_text(encoding="utf-8"))
     _backdate_badges()
-    # Rate limits need a request.
-    with current_app.test_request_context():
-        for post in sorted(sample["posts"], key=lambda post: -post["minutesAgo"]):
-            _seed_post(context, post)
-        for other_key, messages in sample["conversations"].items():
-            _seed_conversation(context, other_key, messages)
+    for post in sorted(sample["posts"], key=lambda post: -post["minutesAgo"]):
+        _seed_post(context, post)
+    for other_key, messages in sample["conversations"].items():
+        _seed_conversation(context, other_key, messages)
     read_time = get_current_time() - UNREAD_AGE
     db.session.execute(
         update(NotificationRow).where(NotificationRow.created_at < read_time).values(is_read=True)

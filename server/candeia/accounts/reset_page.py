@@ -55,4 +55,5 @@ def _render_outcome(language: Language, outcome: str, status: int) -> Response:
         language=language,
         title=wording[f"{outcome}_title"],
         message=wording[f"{outcome}_body"],
+        app_link_label=wording["open_app"],
     )

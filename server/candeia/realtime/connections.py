@@ -15,7 +15,7 @@ from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy import delete
 
 from candeia.accounts.access import load_session_user
-from candeia.accounts.models import User
+from candeia.accounts.models import AuthSession, User
 from candeia.accounts.signals import access_changed
 from candeia.clock import get_current_time
 from candeia.database import commit_transaction, db, run_after_commit
@@ -45,15 +45,21 @@ def init_sockets(app: Flask, message_queue_url: str | None) -> None:
     )
 
 
-def _authenticate_token(token: object) -> tuple[User, datetime]:
-    """Return the user of an access token and the token's expiry time."""
+def _authenticate_token(token: object, *, lock: bool = False) -> tuple[User, datetime]:
+    """Return the user of an access token and the token's expiry time.
+
+    With `lock`, a concurrent revocation either refuses this socket or waits and then closes it.
+    """
     try:
         claims = decode_token(str(token))
     except (JWTExtendedException, PyJWTError, UnicodeError) as error:
         raise ApiError(401, "unauthorized", f"invalid auth.token: {error}") from error
     if claims["type"] != "access":
         raise ApiError(401, "unauthorized", "auth.token is not an access token")
-    user = load_session_user(UUID(claims["sid"]))
+    session_id = UUID(claims["sid"])
+    if lock:
+        db.session.get(AuthSession, session_id, with_for_update={"read": True})
+    user = load_session_user(session_id)
     if not user.passes_plan_gate:
         raise ApiError(403, "plan_inactive", f"planStatus is {user.current_plan_status}")
     return user, datetime.fromtimestamp(claims["exp"], UTC)
@@ -89,7 +95,7 @@ def open_connection(auth: object) -> None:
 
 
 def _register_connection(token: object) -> None:
-    user, expires_at = _authenticate_token(token)
+    user, expires_at = _authenticate_token(token, lock=True)
     current_time = get_current_time()
     # A process that crashed leaves its rows behind.
     db.session.execute(

@@ -78,7 +78,8 @@ label {
   font-size: 13px;
 }
 input,
-button {
+button,
+.button {
   width: 100%;
   font: inherit;
   font-size: 16px;
@@ -94,7 +95,10 @@ input {
 input:focus {
   outline: 2px solid var(--primary);
 }
-button {
+button,
+.button {
+  display: grid;
+  place-items: center;
   min-height: 52px;
   margin-top: 24px;
   border: 0;
@@ -102,6 +106,7 @@ button {
   background: var(--primary);
   color: var(--on-primary);
   font-weight: 600;
+  text-decoration: none;
   cursor: pointer;
 }
 .hint {

@@ -16,6 +16,7 @@
       <h1>{{ title }}</h1>
       {% block content %}
       <p>{{ message }}</p>
+      {% if app_link_label %}<a class="button" href="candeia://">{{ app_link_label }}</a>{% endif %}
       {% endblock %}
     </main>
   </body>

@@ -73,3 +73,7 @@ def test_sixth_request_within_an_hour_is_refused(anonymous):
     statuses = [anonymous.post("/auth/reset", body).status_code for _ in range(6)]
 
     assert statuses == [204] * 5 + [429]
+
+
+def test_page_after_a_reset_links_to_the_app(anonymous, reset_url):
+    assert 'href="candeia://">Open Candeia</a>' in submit_password(anonymous, reset_url).text

@@ -1,8 +1,12 @@
 from datetime import timedelta
+from threading import Timer
 
 import gevent
 from flask_jwt_extended import create_access_token, decode_token
+from sqlalchemy import delete
 
+from candeia.accounts.models import AuthSession
+from candeia.database import db
 from candeia.realtime.events import socketio
 from tests.support.clients import create_member
 from tests.support.community import (
@@ -61,3 +65,17 @@ def test_sync_batch_emits_sync_changed(member, socket):
 def test_failed_emit_does_not_fail_the_request(member):
     with simulate_outage(socketio, "emit"):
         assert send_post(member).status_code == 201
+
+
+def test_socket_is_refused_when_its_session_is_being_revoked(app, member):
+    with app.app_context():
+        engine = db.engine
+    with engine.connect() as connection:
+        connection.execute(delete(AuthSession))
+        commit_timer = Timer(0.5, connection.commit)
+        commit_timer.start()
+
+        socket = connect_socket(member)
+        commit_timer.join()
+
+    assert not socket.is_connected()
