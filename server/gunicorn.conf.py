@@ -36,9 +36,11 @@ def post_worker_init(worker):
     from candeia.realtime.connections import close_all_transports
 
     def close_sockets_on_shutdown():
-        while worker.alive:
+        # Repeats, because a phone can reconnect in the second before the listener closes.
+        while True:
             gevent.sleep(0.5)
-        close_all_transports()
+            if not worker.alive:
+                close_all_transports()
 
     gevent.spawn(close_sockets_on_shutdown)
     # While a thread builds the index, each I/O call of a request waits this long for the GIL.
