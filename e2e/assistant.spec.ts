@@ -17,7 +17,7 @@ test('saving a draft creates one record, for the child and the day that it names
   page,
 }) => {
   const member = await requestDraft(page);
-  await expect(getText(page, 'Bento · Yesterday')).toBeVisible();
+  await expect(page.getByTestId('draft-card')).toContainText('Bento · Yesterday');
 
   await pressButton(page, 'Edit and save');
   await pressButton(page, 'Save record');

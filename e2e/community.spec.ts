@@ -232,3 +232,28 @@ test('an assistant reply can be reported', async ({ page }) => {
 
   await expect(getText(page, 'Thank you. The team will review it.')).toBeVisible();
 });
+
+test('a comment on a long thread scrolls into view', async ({ page }) => {
+  const [ana, marina] = await createPair();
+  const post = await createPost(marina, buildUniqueText('Favourite read-alouds'));
+  for (let index = 0; index < 15; index++) await createComment(marina, post, `Book ${index}`);
+  await openCommunity(page, ana);
+  await pressInCard(getCard(page, 'post', post.text), 'Comments, 15');
+
+  await sendMessage(page, 'Write a comment…', 'Heidi');
+
+  await expect(getCard(page, 'comment', 'Heidi')).toBeInViewport();
+});
+
+test('a message sent while reading older ones scrolls into view', async ({
+  page,
+  openSecondDevice,
+}) => {
+  await startChat(page, await openSecondDevice());
+  await sendMessage(page, 'Message', 'A long story.\n'.repeat(60));
+  await getCard(page, 'message', 'Good morning!').scrollIntoViewIfNeeded();
+
+  await sendMessage(page, 'Message', 'The end');
+
+  await expect(getCard(page, 'message', 'The end')).toBeInViewport();
+});

@@ -137,7 +137,7 @@ test('from an application to a member reading the meeting details', async ({
   await pressButton(memberPage, 'Send request');
   await expect(memberPage.getByRole('button', { name: 'Withdraw' })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Requests' }).click();
+  await page.getByRole('tab', { name: 'Requests, 1' }).click();
   await expect(getText(page, 'Two girls, 6 and 9.')).toBeVisible();
   await pressButton(page, 'Approve');
 

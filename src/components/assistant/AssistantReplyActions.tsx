@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/layout';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -19,12 +21,13 @@ export function AssistantReplyActions(props: AssistantReplyActionsProps) {
   const navigation = useNavigation();
   const [isReporting, setIsReporting] = useState(false);
   return (
-    <Row gap={4} wraps>
+    <Row gap={4} style={text === null && styles.alone}>
       {text !== null && (
         <Button
           isCompact
           variant="secondary"
           icon="people-outline"
+          style={styles.button}
           label={t('community.askGroup')}
           onPress={() => navigation.navigate('PostEditor', { kind: 'question', text })}
         />
@@ -45,3 +48,9 @@ export function AssistantReplyActions(props: AssistantReplyActionsProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+  // The icon's own padding spaces it from the reply.
+  alone: { marginVertical: -spacing.smallGap },
+});

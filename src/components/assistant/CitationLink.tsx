@@ -24,7 +24,7 @@ export function CitationLink({ citation }: { citation: Citation }) {
         <Text variant="metadata" weight="medium" color="primary">
           {lessonTitle}
         </Text>
-        <Text variant="caption" weight="regular" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" weight="regular" color="secondaryText">
           {[t(`stages.${stage}`), t(`subjects.${subject}`), module].join(' · ')}
         </Text>
       </Column>

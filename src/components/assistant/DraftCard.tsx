@@ -10,7 +10,7 @@ import { selectActiveChildren, selectRecords } from '../../store/entitySelectors
 import { SubjectTag } from '../subjects';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CitationLink } from './CitationLink';
 
@@ -59,18 +59,16 @@ export function DraftCard({ exchange, draft, fillsEditor }: DraftCardProps) {
 
   return (
     <Card testID="draft-card" style={!savedRecordId && { borderColor: colors.primary }}>
-      <Row align="flex-start">
-        <Row fills wraps>
+      <Row wraps justify="space-between">
+        <Row wraps style={{ flexShrink: 1 }}>
           <SubjectTag subject={draft.subject} />
           <Text variant="metadata" color="secondaryText">
             {[...childNames, formatRelativeDate(prefill.date)].join(' · ')}
           </Text>
         </Row>
-        <Column style={{ paddingTop: 4 }}>
-          <Text variant="section" color={savedRecordId ? 'success' : 'secondaryText'}>
-            {t(savedRecordId ? 'assistant.draft.saved' : 'assistant.draft.label')}
-          </Text>
-        </Column>
+        <Text variant="section" color={savedRecordId ? 'success' : 'secondaryText'}>
+          {t(savedRecordId ? 'assistant.draft.saved' : 'assistant.draft.label')}
+        </Text>
       </Row>
       <Text variant="cardTitle">{draft.title}</Text>
       <Text variant="control" weight="regular">

@@ -14,6 +14,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
 import { Touchable } from '../ui/Touchable';
+import { ActionRow } from './ActionRow';
 
 const APPEARANCES: Record<GroupTopic, { icon: IconName; tone: ToneName }> = {
   literacy: { icon: 'pencil', tone: 'portuguese' },
@@ -53,35 +54,41 @@ export function GroupCard({ group, onOpen }: { group: LocalizedGroup; onOpen?: (
   return (
     <Card testID="group" style={styles.card}>
       {onOpen ? <Touchable onPress={onOpen}>{summary}</Touchable> : summary}
-      <Row gap={6}>
-        <Icon
-          name={isMember ? 'checkmark-circle' : 'people-outline'}
-          size={17}
-          color={isMember ? 'success' : 'secondaryText'}
-        />
-        <Column fills>
-          <Text variant="metadata" color="secondaryText">
-            {isMember && `${t('community.groups.isMember')} · `}
-            {memberCount > 0
-              ? t('community.groups.memberCount', { count: memberCount })
-              : t('community.groups.noMembers')}
-          </Text>
-        </Column>
-        <Button
-          isCompact
-          variant={isMember ? 'plain' : 'secondary'}
-          label={t(isMember ? 'community.groups.leave' : 'community.groups.join')}
-          isLoading={isToggling}
-          isDisabled={!isOnline}
-          onPress={toggleMembership}
-          style={styles.button}
-        />
-      </Row>
+      <ActionRow
+        minContentWidth={130}
+        action={
+          <Button
+            isCompact
+            variant={isMember ? 'plain' : 'secondary'}
+            label={t(isMember ? 'community.groups.leave' : 'community.groups.join')}
+            isLoading={isToggling}
+            isDisabled={!isOnline}
+            onPress={toggleMembership}
+            style={styles.button}
+          />
+        }
+      >
+        <Row gap={6}>
+          <Icon
+            name={isMember ? 'checkmark-circle' : 'people-outline'}
+            size={17}
+            color={isMember ? 'success' : 'secondaryText'}
+          />
+          <Column fills>
+            <Text variant="metadata" color="secondaryText">
+              {isMember && `${t('community.groups.isMember')} · `}
+              {memberCount > 0
+                ? t('community.groups.memberCount', { count: memberCount })
+                : t('community.groups.noMembers')}
+            </Text>
+          </Column>
+        </Row>
+      </ActionRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingBottom: 10 },
+  card: { paddingBottom: spacing.gap },
   button: { minWidth: 80 },
 });

@@ -88,7 +88,7 @@ export const PostCard = memo(function PostCard({ post, groupName, isExpanded }: 
       )}
       {openPost ? <Touchable onPress={openPost}>{text}</Touchable> : text}
       {post.photoPath && <ExpandablePhoto photoPath={post.photoPath} />}
-      <Row gap={spacing.gap} style={styles.counts}>
+      <Row gap={spacing.gap} wraps style={styles.counts}>
         <Touchable
           aria-label={t(isLiked ? 'community.post.unlike' : 'community.post.like', { likeCount })}
           disabled={!isOnline}
@@ -109,11 +109,9 @@ export const PostCard = memo(function PostCard({ post, groupName, isExpanded }: 
           <Count icon="chatbubble-outline" count={commentCount} />
         )}
         {post.helpfulCommentId && !isExpanded && (
-          <Column fills align="flex-end">
-            <Row>
-              <Tag tone="success" icon="checkmark-circle" label={t('community.post.answered')} />
-            </Row>
-          </Column>
+          <Row justify="flex-end" style={styles.answered}>
+            <Tag tone="success" icon="checkmark-circle" label={t('community.post.answered')} />
+          </Row>
         )}
       </Row>
     </Card>
@@ -151,6 +149,7 @@ export function PostSkeleton() {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.gap, paddingBottom: 2 },
-  counts: { marginTop: -spacing.smallGap },
+  counts: { marginTop: -spacing.smallGap, rowGap: 0 },
+  answered: { flexGrow: 1, paddingVertical: spacing.smallGap },
   count: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
 });

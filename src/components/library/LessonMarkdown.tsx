@@ -1,6 +1,6 @@
 /** Draws marked's tokens with the design system, so lessons follow its fonts, themes and roles. */
 import { createContext, Fragment, useMemo, type ReactNode } from 'react';
-import { Linking, Text as InlineText, View } from 'react-native';
+import { Text as InlineText, Linking, ScrollView, useWindowDimensions, View } from 'react-native';
 import { MarkedLexer, type Token, type Tokens } from 'react-native-marked';
 import { radii, spacing } from '../../config/layout';
 import { fontFamilies } from '../../config/typography';
@@ -15,6 +15,8 @@ import { Column, Row } from '../ui/Stack';
 import { Text, type TextProps } from '../ui/Text';
 import { LessonImage } from './LessonImage';
 
+/** A table with narrower columns scrolls sideways instead. */
+const MIN_COLUMN_WIDTH = 92;
 const WEB_ADDRESS = /^(https?|mailto):/i;
 const LINE_BREAK_TAG = /^<br\s*\/?>$/i;
 
@@ -179,22 +181,33 @@ function ListBlock({ list }: { list: Tokens.List }) {
 
 function TableBlock({ table }: { table: Tokens.Table }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const width = table.header.length * MIN_COLUMN_WIDTH * fontScale;
   return (
-    <RowGroup>
-      {[table.header, ...table.rows].map((cells, rowIndex) => (
-        <Row key={rowIndex} align="flex-start" style={styles.tableRow}>
-          {cells.map(({ tokens, header }, columnIndex) => (
-            <View key={columnIndex} style={styles.tableCell}>
-              <Paragraph
-                tokens={tokens}
-                variant="control"
-                weight={header ? 'semibold' : 'regular'}
-              />
-            </View>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.tableScroller}
+      contentContainerStyle={styles.tableContent}
+    >
+      <View style={[styles.tableContent, { width }]}>
+        <RowGroup>
+          {[table.header, ...table.rows].map((cells, rowIndex) => (
+            <Row key={rowIndex} align="flex-start" style={styles.tableRow}>
+              {cells.map(({ tokens, header }, columnIndex) => (
+                <View key={columnIndex} style={styles.tableCell}>
+                  <Paragraph
+                    tokens={tokens}
+                    variant="control"
+                    weight={header ? 'semibold' : 'regular'}
+                  />
+                </View>
+              ))}
+            </Row>
           ))}
-        </Row>
-      ))}
-    </RowGroup>
+        </RowGroup>
+      </View>
+    </ScrollView>
   );
 }
 
@@ -211,6 +224,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.tones.primary.tint,
   },
+  tableScroller: { flexGrow: 0 },
+  tableContent: { flexGrow: 1 },
   tableRow: { paddingVertical: 10 },
   tableCell: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LessonPosition } from '../../domain/library/catalog';
 import { useLessonContent } from '../../hooks/library/useLessonContent';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { SubjectTag } from '../subjects';
 import { OfflineBanner } from '../ui/Banner';
@@ -32,14 +33,17 @@ export function LessonReader({ position, onOpenLesson }: LessonReaderProps) {
   const nextItem = module.lessons[index + 1];
   const attachments = content?.files.filter(({ kind }) => kind === 'attachment') ?? [];
 
+  // Two buttons with large text do not fit on one line, so the next lesson follows the text.
+  const hasNextButton = !useIsLargeText() && nextItem !== undefined;
+
   const footer = (
     <Row align="stretch">
       <AddToPlanButton
-        variant={nextItem ? 'secondary' : 'primary'}
+        variant={hasNextButton ? 'secondary' : 'primary'}
         source={{ title: item.lessonTitle, subject: item.subject, lessons: [item] }}
         style={styles.footerButton}
       />
-      {nextItem && (
+      {hasNextButton && (
         <Button
           label={t('library.nextLesson')}
           style={styles.footerButton}
@@ -53,7 +57,7 @@ export function LessonReader({ position, onOpenLesson }: LessonReaderProps) {
     <ScrollScreen header={<StackHeader title={module.name} />} footer={footer}>
       {!content && <OfflineBanner message={t('library.lessonNotStored')} />}
       <Row wraps justify="space-between">
-        <Row>
+        <Row wraps style={styles.position}>
           <SubjectTag subject={item.subject} />
           <Text variant="metadata" color="secondaryText">
             {t('library.lessonPosition', { number: index + 1, total: module.lessons.length })}
@@ -74,6 +78,13 @@ export function LessonReader({ position, onOpenLesson }: LessonReaderProps) {
             <AttachmentRow key={file.reference} itemId={item.id} file={file} />
           ))}
         </RowGroup>
+      )}
+      {nextItem && !hasNextButton && (
+        <Button
+          variant="secondary"
+          label={t('library.nextLesson')}
+          onPress={() => onOpenLesson(nextItem.id)}
+        />
       )}
       {previousItem && (
         <RowGroup>
@@ -105,5 +116,6 @@ export function LessonSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  position: { flexShrink: 1 },
   footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -23,7 +23,7 @@ export function LessonRow({ item, number }: { item: LibraryItem; number: number 
     <Card onPress={() => navigation.navigate('LibraryLesson', { libraryItemId: item.id })}>
       <Row gap={spacing.gap}>
         <View style={[styles.number, { backgroundColor: colors.tones[item.subject].tint }]}>
-          <Text weight="semibold" color={item.subject}>
+          <Text weight="semibold" color={item.subject} maxFontSizeMultiplier={1.4}>
             {number}
           </Text>
         </View>

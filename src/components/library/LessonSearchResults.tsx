@@ -56,7 +56,7 @@ function MatchCard(props: { match: LibraryMatch; foldedQuery: string }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('LibraryLesson', { libraryItemId: item.id })}>
-      <Row>
+      <Row wraps>
         <SubjectTag subject={item.subject} />
         <Text variant="metadata" color="secondaryText" numberOfLines={1}>
           {t(`stages.${item.stage}`)} · {item.module}

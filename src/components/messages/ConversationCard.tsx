@@ -5,6 +5,7 @@ import { spacing } from '../../config/layout';
 import { cleanLine } from '../../domain/text';
 import type { Conversation } from '../../generated/api';
 import { useElapsedTimeFormatter } from '../../hooks/useElapsedTimeFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOutbox } from '../../store/messagesSlice';
 import { getMemberName } from '../community/memberText';
@@ -25,9 +26,15 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   );
   const hasFailedMessage = unsentMessages.some(({ errorCode }) => errorCode !== null);
   const lastMessage = unsentMessages.at(-1) ?? conversation.lastMessage;
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   const text = cleanLine(lastMessage?.text ?? '');
   const isOwnText = lastMessage !== null && lastMessage.senderId !== member.id;
+  const timeLabel = (
+    <Text variant="caption" color={isUnread ? 'primary' : 'secondaryText'}>
+      {lastMessage && formatElapsedTime(lastMessage.sentAt)}
+    </Text>
+  );
   return (
     <Card
       testID="conversation"
@@ -42,9 +49,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
               {getMemberName(member, t)}
             </Text>
           </Column>
-          <Text variant="caption" color={isUnread ? 'primary' : 'secondaryText'}>
-            {lastMessage && formatElapsedTime(lastMessage.sentAt)}
-          </Text>
+          {!isLargeText && timeLabel}
         </Row>
         <Row>
           <Column fills>
@@ -57,9 +62,12 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
               {isOwnText ? t('messages.ownPreview', { text }) : text}
             </Text>
           </Column>
-          {hasFailedMessage && <Tag tone="danger" label={t('messages.notSent')} />}
           <CountBadge count={unreadCount} />
         </Row>
+        {hasFailedMessage && (
+          <Tag tone="danger" icon="alert-circle" label={t('messages.notSent')} />
+        )}
+        {isLargeText && timeLabel}
       </Column>
     </Card>
   );

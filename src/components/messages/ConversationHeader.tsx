@@ -31,7 +31,7 @@ export function ConversationHeader({ member }: { member: MemberSummary }) {
           />
         }
       >
-        <MemberByline member={member} detail={describeMember(member, t)} />
+        <MemberByline isInHeader member={member} detail={describeMember(member, t)} />
       </StackHeader>
       <ActionSheet
         isOpen={isMenuOpen}

@@ -114,7 +114,8 @@ function ReasonSummary({ reasons }: { reasons: string[] }) {
   const { t } = useTranslation();
   const { counts, details } = summarizeReasons(reasons);
   const labels = counts.map(
-    ([code, count]) => `${t(`community.report.reasons.${code as ReportReason}`, code)} (${count})`,
+    ([code, count]) =>
+      `${t(`community.report.reasons.${code as ReportReason}`, code)}\u00a0(${count})`,
   );
   const lines = [
     t('staff.reports.reasons', { reasons: labels.join(', ') }),

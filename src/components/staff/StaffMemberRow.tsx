@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/layout';
 import type { StaffMember } from '../../generated/api';
 import { getMemberName } from '../community/memberText';
 import { Avatar } from '../ui/Avatar';
-import { ListRow } from '../ui/ListRow';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const PLAN_TONES = { active: 'success', expired: 'warning', none: 'other' } as const;
 
@@ -25,13 +28,24 @@ export function StaffMemberRow({ member }: { member: StaffMember }) {
   }
 
   return (
-    <ListRow
-      leading={<Avatar name={member.displayName} />}
-      title={getMemberName(member, t)}
-      subtitle={member.email}
-      trailing={<Column>{renderStatus()}</Column>}
-      hasChevron={false}
+    <Touchable
       onPress={() => navigation.navigate('StaffMember', { memberId: member.id })}
-    />
+      style={styles.row}
+    >
+      <Avatar name={member.displayName} />
+      <Column fills gap={2}>
+        <Row wraps gap={4} justify="space-between">
+          <Text weight="medium">{getMemberName(member, t)}</Text>
+          {renderStatus()}
+        </Row>
+        <Text variant="metadata" color="secondaryText">
+          {member.email}
+        </Text>
+      </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: 10 },
+});

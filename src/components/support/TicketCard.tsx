@@ -35,7 +35,7 @@ export function TicketCard({ ticket, memberName, onPress }: TicketCardProps) {
       <Row gap={spacing.gap} align="flex-start">
         <IconTile {...TOPIC_APPEARANCES[ticket.topic]} />
         <Column fills gap={0}>
-          <Row justify="space-between">
+          <Row wraps gap={4} justify="space-between">
             <Text variant="cardTitle">{t(`support.topics.${ticket.topic}`)}</Text>
             <TicketStatusTag status={ticket.status} />
           </Row>

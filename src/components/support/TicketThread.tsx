@@ -105,7 +105,7 @@ export function TicketThread({
     >
       <Toolbar>
         <OfflineBanner />
-        <Row justify="space-between">
+        <Row wraps gap={spacing.gap} justify="space-between">
           <TicketStatusTag status={ticket.status} />
           {ticket.status !== 'closed' && (
             <TextLink

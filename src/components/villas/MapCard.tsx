@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { createStyles } from '../../hooks/useTheme';
 import type { AreaMapProps } from '../../services/map';
 import { Icon } from '../ui/Icon';
+import { Skeleton } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -17,7 +18,7 @@ export function MapCard({ caption, ...mapProps }: AreaMapProps & { caption: stri
   const captionView = (
     <Row gap={6} style={styles.caption}>
       <Icon name="location" size={16} color="primary" />
-      <Text variant="metadata" weight="medium">
+      <Text variant="metadata" weight="medium" maxFontSizeMultiplier={1.4}>
         {caption}
       </Text>
     </Row>
@@ -29,6 +30,12 @@ export function MapCard({ caption, ...mapProps }: AreaMapProps & { caption: stri
       {captionView}
     </View>
   );
+}
+
+export function MapSkeleton() {
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  if (!useServices().AreaMap) return null;
+  return <Skeleton height={height} radius={radii.card} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -69,8 +69,8 @@ export const community = {
     isMember: 'Joined',
     joined: 'You joined {{name}}',
     left: 'You left {{name}}',
-    memberCount_one: '{{count}} member',
-    memberCount_other: '{{count}} members',
+    memberCount_one: '{{count}}\u00a0member',
+    memberCount_other: '{{count}}\u00a0members',
     noMembers: 'No members yet',
     empty: {
       title: 'No questions yet',

@@ -50,6 +50,7 @@ export const settings = {
   },
   deletion: {
     title: 'Request data deletion',
+    screenTitle: 'Data deletion',
     explanation:
       'The publisher’s team will delete your account within 30 days. You can cancel until they do. After that, nothing can be recovered.',
     listTitle: 'What is deleted',

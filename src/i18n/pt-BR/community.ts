@@ -48,7 +48,7 @@ export const community: typeof english.community = {
     post: { title: 'Nova publicação', action: 'Publicar', done: 'Publicação feita' },
     question: { title: 'Nova pergunta', action: 'Perguntar', done: 'Pergunta publicada' },
     record: {
-      title: 'Compartilhar registro',
+      title: 'Compartilhar',
       action: 'Publicar',
       done: 'Compartilhado com a comunidade',
     },
@@ -67,7 +67,7 @@ export const community: typeof english.community = {
   },
   groups: {
     title: 'Grupos',
-    searchAll: 'Buscar em todas as perguntas',
+    searchAll: 'Buscar perguntas',
     search: 'Buscar neste grupo',
     ask: 'Fazer uma pergunta',
     join: 'Participar',
@@ -75,8 +75,8 @@ export const community: typeof english.community = {
     isMember: 'Participando',
     joined: 'Você entrou em {{name}}',
     left: 'Você saiu de {{name}}',
-    memberCount_one: '{{count}} membro',
-    memberCount_other: '{{count}} membros',
+    memberCount_one: '{{count}}\u00a0membro',
+    memberCount_other: '{{count}}\u00a0membros',
     noMembers: 'Ainda sem membros',
     empty: {
       title: 'Nenhuma pergunta ainda',

@@ -52,6 +52,7 @@ export const settings: typeof english.settings = {
   },
   deletion: {
     title: 'Pedir exclusão dos dados',
+    screenTitle: 'Exclusão de dados',
     explanation:
       'A equipe da editora excluirá sua conta em até 30 dias. Você pode cancelar enquanto isso não acontece. Depois, nada pode ser recuperado.',
     listTitle: 'O que é excluído',

@@ -68,7 +68,7 @@ export const staff: typeof english.staff = {
     confirm: 'Excluir conta',
     done: 'A conta está sendo excluída',
   },
-  members: { search: 'Buscar por nome ou e-mail', joined: 'Cadastro' },
+  members: { search: 'Nome ou e-mail', joined: 'Cadastro' },
   plan: {
     title: 'Assinatura',
     saved: 'Assinatura salva',

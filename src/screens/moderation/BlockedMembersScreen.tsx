@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useBlockedMemberPagesInfiniteQuery } from '../../api/communityEndpoints';
+import { ActionRow } from '../../components/community/ActionRow';
 import { describeMember, getMemberName } from '../../components/community/memberText';
 import { ShieldIllustration } from '../../components/moderation/ShieldIllustration';
 import { Avatar } from '../../components/ui/Avatar';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
-import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useToast } from '../../components/ui/Toast';
@@ -49,12 +51,10 @@ function BlockedMemberCard({ member }: { member: MemberSummary }) {
     toast.showSuccess(t('community.block.unblocked', { name }));
   });
   return (
-    <RowGroup>
-      <ListRow
-        title={name}
-        subtitle={describeMember(member, t)}
-        leading={<Avatar name={member.displayName} />}
-        trailing={
+    <Card>
+      <ActionRow
+        minContentWidth={190}
+        action={
           <Button
             isCompact
             variant="secondary"
@@ -64,7 +64,13 @@ function BlockedMemberCard({ member }: { member: MemberSummary }) {
             onPress={unblock}
           />
         }
-      />
-    </RowGroup>
+      >
+        <ListRow
+          title={name}
+          subtitle={describeMember(member, t)}
+          leading={<Avatar name={member.displayName} />}
+        />
+      </ActionRow>
+    </Card>
   );
 }

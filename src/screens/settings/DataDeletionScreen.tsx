@@ -51,11 +51,12 @@ export function DataDeletionScreen() {
     toast.showSuccess(t('settings.deletion.cancelled'));
   });
 
-  if (!query.data) return <PendingScreen title={t('settings.deletion.title')} query={query} />;
+  if (!query.data)
+    return <PendingScreen title={t('settings.deletion.screenTitle')} query={query} />;
   const { request } = query.data;
   return (
     <ScrollScreen
-      header={<StackHeader title={t('settings.deletion.title')} />}
+      header={<StackHeader title={t('settings.deletion.screenTitle')} />}
       footer={
         request ? (
           <Button

@@ -79,10 +79,10 @@ export function CoordinatorPanelScreen({ navigation, route }: ScreenProps<'Coord
         <OfflineBanner />
         <HeroCard watermark="home">
           <Column gap={2}>
-            <Text variant="heading" color="onBrand" numberOfLines={2}>
+            <Text variant="heading" color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {name}
             </Text>
-            <Text variant="metadata" color="onBrandSecondary">
+            <Text variant="metadata" color="onBrandSecondary" maxFontSizeMultiplier={1.3}>
               {villa.region} · {t('villas.familyCount', { count: villa.memberCount })}
             </Text>
           </Column>

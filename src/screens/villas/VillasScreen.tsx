@@ -4,6 +4,7 @@ import { StackHeader } from '../../components/ui/Header';
 import { Screen, ScrollScreen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { LocationNotice } from '../../components/villas/LocationNotice';
+import { MapSkeleton } from '../../components/villas/MapCard';
 import { NearbyVillas } from '../../components/villas/NearbyVillas';
 import { RegionPrompt } from '../../components/villas/RegionPrompt';
 import { useAccount } from '../../hooks/useStore';
@@ -21,7 +22,10 @@ export function VillasScreen() {
       <ScrollScreen header={header}>
         <OfflineBanner />
         {status === 'locating' ? (
-          <SkeletonList />
+          <>
+            <MapSkeleton />
+            <SkeletonList />
+          </>
         ) : (
           <RegionPrompt onUseLocation={status === 'undetermined' ? changePermission : undefined} />
         )}
