@@ -83,9 +83,12 @@ export function TicketThread({
               <Button
                 variant="secondary"
                 icon="create-outline"
-                label={t('support.new')}
+                label={t(draft === '' ? 'support.new' : 'support.sendAsNew')}
                 onPress={() =>
-                  navigation.navigate('NewTicket', { topic: ticket.topic, text: draft })
+                  navigation.navigate('NewTicket', {
+                    closedTicketId: ticket.id,
+                    topic: ticket.topic,
+                  })
                 }
               />
             )}

@@ -1,6 +1,7 @@
 export const support = {
   title: 'Support',
   new: 'Write to support',
+  sendAsNew: 'Send your reply as a new ticket',
   topic: 'Topic',
   message: 'How can we help?',
   messageHint: 'Your app version and the number of unsent changes go with this message.',

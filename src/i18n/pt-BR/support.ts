@@ -3,6 +3,7 @@ import type * as english from '../en/support';
 export const support: typeof english.support = {
   title: 'Suporte',
   new: 'Falar com o suporte',
+  sendAsNew: 'Enviar sua resposta em um novo chamado',
   topic: 'Assunto',
   message: 'Como podemos ajudar?',
   messageHint:

@@ -15,7 +15,8 @@ export type SettingsParamList = {
   Settings: undefined;
   NotificationSettings: undefined;
   DataDeletion: undefined;
-  NewTicket: { topic: TicketTopic; text: string } | undefined;
+  /** A follow-up starts with the closed ticket's topic and its unsent reply. */
+  NewTicket: { closedTicketId: string; topic: TicketTopic } | undefined;
   ProfileEditor: undefined;
   PasswordChange: undefined;
 };

@@ -11,6 +11,7 @@ import { MAX_TICKET_MESSAGE_LENGTH, ticketSchema } from '../../domain/support';
 import { useCreateTicketMutation } from '../../generated/api';
 import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import type { ScreenProps } from '../../navigation/types';
 import { selectUnsentChangeCount } from '../../store/queueSelectors';
 
@@ -19,9 +20,10 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
   const unsentChangeCount = useAppSelector(selectUnsentChangeCount);
   const [createTicket] = useCreateTicketMutation();
   const { getId } = useIdempotencyId();
+  const [unsentReply, setUnsentReply] = useTextDraft(route.params?.closedTicketId ?? '');
   const form = useForm({
     resolver: zodResolver(ticketSchema),
-    defaultValues: { topic: route.params?.topic ?? null, text: route.params?.text ?? '' },
+    defaultValues: { topic: route.params?.topic ?? null, text: unsentReply },
   });
 
   return (
@@ -30,10 +32,11 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
       form={form}
       submitLabel={t('support.send')}
       successMessage={t('support.sent')}
-      onSubmit={({ topic, text }) => {
+      onSubmit={async ({ topic, text }) => {
         const id = getId(topic + text);
         const newTicket = { id, topic, text, appVersion: APP_VERSION, unsentChangeCount };
-        return createTicket({ newTicket }).unwrap();
+        await createTicket({ newTicket }).unwrap();
+        setUnsentReply('');
       }}
     >
       <Controller

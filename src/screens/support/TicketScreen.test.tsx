@@ -48,7 +48,7 @@ test('a reply to a ticket that was closed meanwhile moves to a new ticket', asyn
   api.on('GET /tickets/ticket', () => ({ ...TICKET, status: 'closed' }));
   await pressControl('Send');
 
-  await pressControl('Write to support');
+  await pressControl('Send your reply as a new ticket');
 
   expect(await screen.findByLabelText('How can we help?')).toHaveDisplayValue('And the workbook?');
 });
