@@ -22,25 +22,34 @@ export function PasswordChangeScreen() {
       successMessage={t('settings.password.saved')}
       onSubmit={(passwordChange) => changePassword({ passwordChange }).unwrap()}
     >
-      <TextField
-        control={form.control}
-        name="currentPassword"
-        label={t('settings.password.current')}
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <TextField
-        control={form.control}
-        name="newPassword"
-        label={t('settings.password.new')}
-        hint={t('auth.passwordHint')}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="done"
-      />
-      <Banner tone="primary" icon="phone-portrait" message={t('settings.password.otherDevices')} />
+      {(submit) => (
+        <>
+          <TextField
+            control={form.control}
+            name="currentPassword"
+            label={t('settings.password.current')}
+            isPassword
+            autoComplete="current-password"
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('newPassword')}
+          />
+          <TextField
+            control={form.control}
+            name="newPassword"
+            label={t('settings.password.new')}
+            hint={t('auth.passwordHint')}
+            isPassword
+            autoComplete="new-password"
+            returnKeyType="done"
+            onSubmitEditing={submit}
+          />
+          <Banner
+            tone="primary"
+            icon="phone-portrait"
+            message={t('settings.password.otherDevices')}
+          />
+        </>
+      )}
     </ServerFormScreen>
   );
 }
