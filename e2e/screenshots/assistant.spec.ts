@@ -1,6 +1,8 @@
+import { createMember } from '../support/api';
 import { expect, getText, openApp, openTab, pressButton, test } from '../support/app';
 import { createLibraryMember, sendMessage } from '../support/library';
 import { captureScreen } from './capture';
+import { captureDialog, captureLoadStates, captureOffline, holdRequests } from './requestStates';
 
 const QUESTION_FIELD = 'Ask about teaching…';
 
@@ -23,6 +25,8 @@ test('assistant', async ({ page }) => {
   await sendMessage(page, QUESTION_FIELD, 'How do I teach the violin?');
   await expect(getText(page, '47 requests left today')).toBeVisible();
   await captureScreen(page, 'assistant-no-lesson');
+  await captureOffline(page, 'assistant');
+  await captureDialog(page, 'assistant-clear', () => pressButton(page, 'Clear conversation'));
 });
 
 test('assistant without a reply', async ({ page }) => {
@@ -30,15 +34,21 @@ test('assistant without a reply', async ({ page }) => {
   await openApp(page, member);
   await pressButton(page, 'Open assistant');
   await openTab(page, 'Question');
-  let heldRoute;
-  await page.route('**/assistant', (route) => void (heldRoute = route), { times: 1 });
+  const abortRequests = await holdRequests(page, '/assistant');
   await sendMessage(page, QUESTION_FIELD, 'Why does the Moon change shape?');
   await captureScreen(page, 'assistant-typing');
-  await heldRoute.abort();
+  await abortRequests();
   await captureScreen(page, 'assistant-error');
   for (let count = 0; count < 50; count++) {
     await member.request('POST', '/assistant', { mode: 'record', text: 'We read a fable' });
   }
   await pressButton(page, 'Try again');
   await captureScreen(page, 'assistant-limit');
+});
+
+test('assistant history states', async ({ page }) => {
+  await openApp(page, await createMember());
+  await captureLoadStates(page, 'assistant-history', '/assistant/history', () =>
+    pressButton(page, 'Open assistant'),
+  );
 });

@@ -9,8 +9,16 @@ import {
   pressInCard,
   reportPost,
 } from '../support/community';
+import { pressCard, sendMessage } from '../support/library';
 import { getRecordCard } from '../support/records';
+import { openMoreRow } from '../support/staff';
 import { captureScreen } from './capture';
+import {
+  captureDialog,
+  captureLoadStates,
+  captureOffline,
+  captureSubmitting,
+} from './requestStates';
 
 test('feed, post, report and profile', async ({ page }) => {
   await openCommunity(page, await getSeedMember('member'));
@@ -57,6 +65,7 @@ test('notifications, messages and achievements', async ({ page }) => {
   await pressButton(page, 'Send');
   await captureScreen(page, 'conversation-offline');
   await getCard(page, 'message', 'Will do').click();
+  await captureScreen(page, 'message-menu');
   await pressButton(page, 'Delete message');
   await page.context().setOffline(false);
   await pressButton(page, 'Back');
@@ -67,16 +76,7 @@ test('notifications, messages and achievements', async ({ page }) => {
 
 test('community of a new member', async ({ page }) => {
   const member = await createMember();
-  await page.route(`${API_URL}/posts*`, (route) => route.abort());
   await openCommunity(page, member);
-  await captureScreen(page, 'feed-error');
-  await page.unrouteAll();
-  await openMessages(page);
-  await captureScreen(page, 'conversations-empty');
-  await openNotifications(page);
-  await captureScreen(page, 'notifications-empty');
-  await pressButton(page, 'Back');
-  await openTab(page, 'Feed');
   await page.getByRole('button', { name: 'How did today go?' }).click();
   await getField(page, 'Your post').fill('We planted three beans in three cups.');
   await choosePhoto(page);
@@ -104,6 +104,8 @@ test('a new conversation, a block and the blocked list', async ({ page }) => {
   await openMessages(page);
   await pressButton(page, 'Blocked members');
   await captureScreen(page, 'blocked-members');
+  await pressButton(page, 'Unblock');
+  await captureScreen(page, 'blocked-members-empty');
 });
 
 test('sharing a record', async ({ page }) => {
@@ -113,16 +115,96 @@ test('sharing a record', async ({ page }) => {
   await captureScreen(page, 'share-record');
 });
 
-test.describe('in Portuguese', () => {
-  test.use({ locale: 'pt-BR' });
+test('feed states', async ({ page }) => {
+  const member = await createMember();
+  await captureLoadStates(page, 'feed', '/posts', () => openCommunity(page, member));
+  await expect(page.getByTestId('post').first()).toBeVisible();
+  await captureOffline(page, 'feed');
+  await page.route(`${API_URL}/posts*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openCommunity(page, member);
+  await captureScreen(page, 'feed-empty');
+});
 
-  test('groups and achievements', async ({ page }) => {
-    await openApp(page, await createMember());
-    await openTab(page, 'Comunidade');
-    await openTab(page, 'Grupos');
-    await captureScreen(page, 'groups-pt');
-    await openTab(page, 'Mais');
-    await page.getByRole('button', { name: /^Conquistas/ }).click();
-    await captureScreen(page, 'achievements-pt');
+test('post editor states', async ({ page }) => {
+  await openCommunity(page, await createMember());
+  await pressCard(page, 'How did today go?');
+  await getField(page, 'Your post').fill('We read all morning. '.repeat(96));
+  await pressButton(page, 'Post');
+  await captureScreen(page, 'post-editor-invalid');
+  await getField(page, 'Your post').fill('We read all morning.');
+  await captureOffline(page, 'post-editor');
+  await captureSubmitting(page, 'post-editor', '/posts', 'Post');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'post-editor-discard');
+});
+
+test('post states', async ({ page }) => {
+  const member = await createMember();
+  const post = await createPost(member, 'We took fractions to the bakery.');
+  await openCommunity(page, member);
+  const card = getCard(page, 'post', post.text);
+  await captureLoadStates(page, 'post', '/posts/.+/comments', () => pressInCard(card, 'Comments'));
+  await sendMessage(page, 'Write a comment…', 'Half a dozen rolls, two quarters of cake.');
+  await captureScreen(page, 'post-commented');
+  await pressInCard(card, 'More options');
+  await captureDialog(page, 'post-delete', () => pressButton(page, 'Delete post'));
+  await pressButton(page, 'Back');
+  await member.request('DELETE', `/posts/${post.id}`);
+  await pressInCard(card, 'Comments');
+  await captureScreen(page, 'post-not-found');
+});
+
+test('group states', async ({ page }) => {
+  await openApp(page, await createMember());
+  await captureLoadStates(page, 'groups', '/groups', async () => {
+    await openTab(page, 'Community');
+    await openTab(page, 'Groups');
   });
+  await page.getByRole('searchbox', { name: 'Search all questions' }).fill('oboe');
+  await captureScreen(page, 'groups-no-match');
+  await pressButton(page, 'Clear filters');
+  await page.route(`${API_URL}/posts*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await pressInCard(getCard(page, 'group', 'Grammar'), 'Grammar');
+  await captureScreen(page, 'group-empty');
+});
+
+test('message and notification states', async ({ page }) => {
+  await openCommunity(page, await createMember());
+  await captureLoadStates(page, 'conversations', '/conversations', () => openMessages(page));
+  await captureScreen(page, 'conversations-empty');
+  await captureLoadStates(page, 'notifications', '/notifications', () => openNotifications(page));
+  await captureScreen(page, 'notifications-empty');
+});
+
+test('profile and conversation states', async ({ page }) => {
+  const [member, author] = await Promise.all([
+    createMember(),
+    createMember({ displayName: 'Rita Alves' }),
+  ]);
+  const post = await createPost(author, 'Who else is reading Monteiro Lobato?');
+  await openCommunity(page, member);
+  await captureLoadStates(page, 'member-profile', '/members/[^/]+', () =>
+    pressInCard(getCard(page, 'post', post.text), 'Rita Alves'),
+  );
+  await captureLoadStates(page, 'conversation', '/conversations/.+/messages', () =>
+    pressButton(page, 'Message'),
+  );
+  await author.request('PUT', `/members/${member.id}/block`);
+  await sendMessage(page, 'Message', 'We are, one chapter a day.');
+  await captureScreen(page, 'conversation-failed');
+  await pressButton(page, 'More options');
+  await captureScreen(page, 'conversation-menu');
+  await author.request('DELETE', `/posts/${post.id}`);
+});
+
+test('achievement states', async ({ page }) => {
+  const member = await createMember();
+  await captureLoadStates(page, 'achievements', '/achievements', () =>
+    openMoreRow(page, member, /^Achievements/),
+  );
+  await captureScreen(page, 'achievements-none');
 });

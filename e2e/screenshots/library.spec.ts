@@ -1,7 +1,13 @@
-import { API_URL, createMember } from '../support/api';
+import { createMember } from '../support/api';
 import { expect, getText, openApp, openTab, pressButton, test } from '../support/app';
-import { createLibraryMember, openPlantsModule, pressCard } from '../support/library';
+import {
+  createLibraryMember,
+  openPlantsModule,
+  pressCard,
+  setEntitlements,
+} from '../support/library';
 import { captureScreen } from './capture';
+import { captureDialog, captureLoadStates, captureOffline, holdRequests } from './requestStates';
 
 test('library', async ({ page }) => {
   await openApp(page, await createLibraryMember());
@@ -32,27 +38,31 @@ test('library', async ({ page }) => {
 });
 
 test('library without lessons', async ({ page }) => {
-  await page.route(`${API_URL}/library/items*`, (route) => route.abort(), { times: 1 });
   await openApp(page, await createMember());
-  await openTab(page, 'Library');
-  await captureScreen(page, 'library-error');
-  await pressButton(page, 'Try again');
+  await captureLoadStates(page, 'library', '/library/items', () => openTab(page, 'Library'));
   await captureScreen(page, 'library-empty');
 });
 
-test.describe('in Portuguese', () => {
-  test.use({ locale: 'pt-BR' });
-
-  test('library and assistant', async ({ page }) => {
-    await openApp(page, await createLibraryMember());
-    await openTab(page, 'Biblioteca');
-    await captureScreen(page, 'library-pt');
-    await pressCard(page, /Outra 1 módulo/);
-    await pressCard(page, /^The home method/);
-    await pressCard(page, 'The five steps');
-    await captureScreen(page, 'library-lesson-pt');
-    for (let count = 0; count < 3; count++) await pressButton(page, 'Voltar');
-    await pressButton(page, 'Abrir assistente');
-    await captureScreen(page, 'assistant-pt');
-  });
+test('library states', async ({ page }) => {
+  const member = await createLibraryMember();
+  await openApp(page, member);
+  await openTab(page, 'Library');
+  await page.getByRole('searchbox', { name: 'Search lessons' }).fill('oboe');
+  await captureScreen(page, 'library-no-match');
+  await pressButton(page, 'Clear filters');
+  await captureOffline(page, 'library');
+  await openPlantsModule(page);
+  await captureLoadStates(page, 'library-lesson', '/library/items/.+', () =>
+    pressCard(page, 'How seeds grow'),
+  );
+  await pressButton(page, 'Back');
+  const abortRequests = await holdRequests(page, '/library/items/.+');
+  await pressCard(page, 'Download module');
+  await captureScreen(page, 'library-module-downloading');
+  await abortRequests();
+  await pressCard(page, 'Download module');
+  await captureDialog(page, 'library-download-remove', () => pressButton(page, 'Remove download'));
+  await setEntitlements(member, []);
+  await pressCard(page, 'How seeds grow');
+  await captureScreen(page, 'library-lesson-not-found');
 });
