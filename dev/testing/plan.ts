@@ -1,5 +1,5 @@
 import { createEmptyTables } from '../../src/domain/entities';
-import { buildEntries } from '../../src/domain/plan/entries';
+import { buildEntries, indexRecordsByItem } from '../../src/domain/plan/entries';
 import { buildChildFields, buildRecordFields } from './fields';
 
 const TIMES = { createdAt: '2027-01-01T00:00:00.000Z', updatedAt: '2027-01-01T00:00:00.000Z' };
@@ -10,19 +10,27 @@ export function buildPlanTables(items) {
   for (const [order, item] of items.entries()) {
     const { dueDate, childId = 'a', unitId = `unit-${childId}`, step = 'theory', isDone } = item;
     const [id, lessonId] = [`item-${order}`, item.lessonId ?? `lesson-${order}`];
-    tables.children[childId] ??= { ...TIMES, ...buildChildFields(), id: childId, archivedAt: null };
-    tables.units[unitId] ??= { ...TIMES, id: unitId, childId, title: 'Fables', subject: 'art' };
-    tables.lessons[lessonId] ??= { ...TIMES, id: lessonId, unitId, title: lessonId, order };
-    tables.planItems[id] = { ...TIMES, id, childId, lessonId, step, dueDate };
+    tables.children.set(childId, {
+      ...TIMES,
+      ...buildChildFields(),
+      id: childId,
+      archivedAt: null,
+    });
+    tables.units.set(unitId, { ...TIMES, id: unitId, childId, title: 'Fables', subject: 'art' });
+    if (!tables.lessons.has(lessonId)) {
+      tables.lessons.set(lessonId, { ...TIMES, id: lessonId, unitId, title: lessonId, order });
+    }
+    tables.planItems.set(id, { ...TIMES, id, childId, lessonId, step, dueDate });
     if (!isDone) continue;
     const fields = buildRecordFields(childId, { planItemId: id });
-    tables.records[`record-${order}`] = { ...TIMES, ...fields, id: `record-${order}` };
+    tables.records.set(`record-${order}`, { ...TIMES, ...fields, id: `record-${order}` });
   }
   return tables;
 }
 
 export function buildPlanEntries(items) {
-  return buildEntries(buildPlanTables(items));
+  const tables = buildPlanTables(items);
+  return buildEntries(tables, indexRecordsByItem(tables.records));
 }
 
 /** Stores a unit on a `FakeApi`. `lessons` maps each title to its item's date, or to null. */

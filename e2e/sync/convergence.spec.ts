@@ -50,7 +50,7 @@ async function drainQueue(device) {
   if (!failed) return;
   if (failed.collection === 'records' && failed.state.code === 'parent_deleted') {
     const child = buildCreation('children', buildChildFields());
-    const record = device.tables.records[failed.entityId];
+    const record = device.tables.records.get(failed.entityId);
     await device.save(child, buildUpdate('records', record, { childId: child.entityId }));
   } else {
     await device.runtime.sync.discardChanges(failed.entityId);
@@ -84,7 +84,7 @@ async function checkScenario(steps) {
     expect(devices.map((device) => device.queue)).toEqual([[], [], []]);
     expect(devices[1].tables).toEqual(devices[0].tables);
     expect(devices[2].tables).toEqual(devices[0].tables);
-    expect(new Set(Object.keys(devices[0].tables.records))).toEqual(expectedRecordIds);
+    expect(new Set(devices[0].tables.records.keys())).toEqual(expectedRecordIds);
     expect(new Set((await listRecords(member)).map(({ id }) => id))).toEqual(expectedRecordIds);
   } finally {
     await Promise.all(devices.map((device) => device.manager.close()));

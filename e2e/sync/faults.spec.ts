@@ -64,7 +64,7 @@ test('a chain created offline survives a restart and a pull that precedes the pu
   );
   const changes = [child, unit, lesson, item, record];
   const findMissing = (tables) =>
-    changes.filter(({ collection, entityId }) => !tables[collection][entityId]);
+    changes.filter(({ collection, entityId }) => !tables[collection].get(entityId));
   await device.save(...changes);
   await device.restart();
   await createRecord(member, family.child);
@@ -148,9 +148,9 @@ test('after a refused refresh, only the owner sees and sends the queue', async (
   await expect.poll(() => device.runtime.session).toBeNull();
 
   await device.signIn(otherMember.tokens);
-  expect([device.queue, device.tables.records, await listRecords(otherMember)]).toEqual([
+  expect([device.queue, device.tables.records.size, await listRecords(otherMember)]).toEqual([
     [],
-    {},
+    0,
     [],
   ]);
   await device.manager.signOut();
@@ -215,7 +215,7 @@ test('an offline edit merges field by field with an edit made elsewhere', async 
   device.setOnline(true);
   await device.synchronize();
 
-  expect(device.tables.records[record.id]).toMatchObject({
+  expect(device.tables.records.get(record.id)).toMatchObject({
     title: 'From the first phone',
     body: 'From the second phone',
   });

@@ -4,7 +4,7 @@ import { buildChildDeletion } from '../../src/domain/children';
 
 /** The entity that `number` selects, in an order that does not depend on arrival. */
 function pickEntity(table, number) {
-  const entities = Object.values(table).filter((entity) => !entity.archivedAt);
+  const entities = [...table.values()].filter((entity) => !entity.archivedAt);
   return entities.sort((first, second) => first.id.localeCompare(second.id))[
     number % entities.length
   ];
@@ -55,7 +55,7 @@ export const EDITS = {
   ],
   renameChild: updateIn('children', (number) => ({ name: `Name ${number}` })),
   deleteChild: withEntity('children', ({ id }, number, tables) => {
-    const records = Object.values(tables.records).filter((record) => record.childId === id);
+    const records = [...tables.records.values()].filter((record) => record.childId === id);
     return buildChildDeletion(id, number % 2 ? records.map((record) => record.id) : []);
   }),
   addRecord: withEntity('children', ({ id }, number) =>

@@ -29,8 +29,8 @@ export type Fields<Name extends CollectionName> = Omit<
   'id' | 'createdAt' | 'updatedAt' | 'archivedAt' | 'searchText'
 >;
 
-/** Each collection's entities by id. */
-export type Tables = { [Name in CollectionName]: Record<string, EntityTypes[Name]> };
+/** Each collection's entities by id. A Map is copied and iterated far faster than a large object. */
+export type Tables = { [Name in CollectionName]: Map<string, EntityTypes[Name]> };
 
 /** A collection follows every collection that it refers to. */
 export const COLLECTION_NAMES = [
@@ -60,7 +60,14 @@ export const STAGES = [
 ] as const satisfies Stage[];
 
 export function createEmptyTables(): Tables {
-  return { children: {}, units: {}, lessons: {}, planItems: {}, records: {}, nonSchoolPeriods: {} };
+  return {
+    children: new Map(),
+    units: new Map(),
+    lessons: new Map(),
+    planItems: new Map(),
+    records: new Map(),
+    nonSchoolPeriods: new Map(),
+  };
 }
 
 export function extractFields<Name extends CollectionName>(

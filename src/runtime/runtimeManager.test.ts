@@ -17,7 +17,7 @@ function getRuntime() {
 }
 
 function countRows(collection) {
-  return Object.keys(selectTables(getRuntime().store.getState())[collection]).length;
+  return selectTables(getRuntime().store.getState())[collection].size;
 }
 
 function getQueue() {

@@ -18,13 +18,13 @@ export function selectHasSnapshot(state: RootState): boolean {
 /** Newest first. */
 export const selectRecords = createSelector(
   [(state: RootState) => selectTables(state).records],
-  (records) => sortRecords(Object.values(records)),
+  (records) => sortRecords(records.values()),
 );
 
 /** In order of creation, archived children included. */
 export const selectAllChildren = createSelector(
   [(state: RootState) => selectTables(state).children],
-  (children) => Object.values(children).sort(compareByCreation),
+  (children) => [...children.values()].sort(compareByCreation),
 );
 
 export const selectActiveChildren = createSelector([selectAllChildren], (children) =>

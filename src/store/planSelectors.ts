@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../domain/arrays';
 import { compareByCreation } from '../domain/entities';
-import { buildEntries, compareLessons, filterByChild } from '../domain/plan/entries';
+import {
+  buildEntries,
+  compareLessons,
+  filterByChild,
+  indexRecordsByItem,
+} from '../domain/plan/entries';
 import { summarizeLesson, type UnitProgress } from '../domain/plan/units';
 import type { PlanIndex } from '../domain/plan/views';
 import { selectActiveChildren, selectTables } from './entitySelectors';
@@ -10,6 +15,12 @@ import type { RootState } from './rootReducer';
 const selectUnitTable = (state: RootState) => selectTables(state).units;
 const selectLessonTable = (state: RootState) => selectTables(state).lessons;
 
+/** Apart from the entries, so that an edit of the plan does not read every record again. */
+const selectLinkedRecords = createSelector(
+  [(state: RootState) => selectTables(state).records],
+  indexRecordsByItem,
+);
+
 /** Unordered. */
 export const selectPlanEntries = createSelector(
   [
@@ -17,10 +28,10 @@ export const selectPlanEntries = createSelector(
     selectUnitTable,
     selectLessonTable,
     (state: RootState) => selectTables(state).planItems,
-    (state: RootState) => selectTables(state).records,
+    selectLinkedRecords,
   ],
-  (children, units, lessons, planItems, records) =>
-    buildEntries({ children, units, lessons, planItems, records }),
+  (children, units, lessons, planItems, recordsByItemId) =>
+    buildEntries({ children, units, lessons, planItems }, recordsByItemId),
 );
 
 export function selectPlanEntry(state: RootState, itemId: string | null | undefined) {
@@ -31,7 +42,7 @@ export function selectPlanEntry(state: RootState, itemId: string | null | undefi
 export const selectPeriods = createSelector(
   [(state: RootState) => selectTables(state).nonSchoolPeriods],
   (periods) =>
-    Object.values(periods).sort((first, second) => {
+    [...periods.values()].sort((first, second) => {
       if (first.startDate === second.startDate) return compareByCreation(first, second);
       return first.startDate < second.startDate ? -1 : 1;
     }),
@@ -54,10 +65,9 @@ export const selectPlanIndex = createSelector(
   }),
 );
 
-export const selectHasUnits = createSelector(
-  [selectUnitTable],
-  (units) => Object.keys(units).length > 0,
-);
+export function selectHasUnits(state: RootState): boolean {
+  return selectUnitTable(state).size > 0;
+}
 
 /** In order of creation. */
 export const selectUnits = createSelector(
@@ -65,10 +75,10 @@ export const selectUnits = createSelector(
   (units, lessons, entries) => {
     const entriesByLesson = groupBy(entries, ({ lesson }) => lesson.id);
     const progressByUnit = new Map<string, UnitProgress>();
-    for (const unit of Object.values(units).sort(compareByCreation)) {
+    for (const unit of [...units.values()].sort(compareByCreation)) {
       progressByUnit.set(unit.id, { unit, lessons: [] });
     }
-    for (const lesson of Object.values(lessons)) {
+    for (const lesson of lessons.values()) {
       const progress = summarizeLesson(lesson, entriesByLesson.get(lesson.id) ?? []);
       progressByUnit.get(lesson.unitId)?.lessons.push(progress);
     }

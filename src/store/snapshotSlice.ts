@@ -20,13 +20,13 @@ export function snapshotReducer(state = initialState, action: UnknownAction): Sn
   if (!applySnapshotPage.match(action)) return state;
   const { rows, deletions, cursor, syncEpoch, replacesSnapshot } = action.payload;
   const previousTables = replacesSnapshot ? createEmptyTables() : state.tables;
-  const changedTables: Partial<Record<CollectionName, Record<string, { id: string }>>> = {};
+  const changedTables: Partial<Record<CollectionName, Map<string, { id: string }>>> = {};
 
   function getWritableTable(name: CollectionName) {
-    return (changedTables[name] ??= { ...previousTables[name] });
+    return (changedTables[name] ??= new Map<string, { id: string }>(previousTables[name]));
   }
 
-  for (const { collection, entity } of rows) getWritableTable(collection)[entity.id] = entity;
-  for (const { collection, entityId } of deletions) delete getWritableTable(collection)[entityId];
+  for (const { collection, entity } of rows) getWritableTable(collection).set(entity.id, entity);
+  for (const { collection, entityId } of deletions) getWritableTable(collection).delete(entityId);
   return { tables: { ...previousTables, ...changedTables } as Tables, cursor, syncEpoch };
 }

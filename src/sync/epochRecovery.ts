@@ -20,7 +20,7 @@ interface Rejection {
 export async function recoverFromRestore(context: SyncContext): Promise<void> {
   const { tables } = context.store.getState().snapshot;
   const upserts = COLLECTION_NAMES.flatMap((collection) =>
-    Object.values<Entity>(tables[collection]).map((entity) => buildUpsert(collection, entity)),
+    [...tables[collection].values()].map((entity) => buildUpsert(collection, entity)),
   );
   const rejections = await pushInBatches(context, upserts);
 
@@ -29,7 +29,7 @@ export async function recoverFromRestore(context: SyncContext): Promise<void> {
     const photoPath = await context.photos.uploadCachedPhoto(String(mutation.fields?.photoPath));
     retries.push({ ...mutation, fields: { ...mutation.fields, photoPath } });
   }
-  const archivals = Object.values(tables.children)
+  const archivals = [...tables.children.values()]
     .filter((child) => child.archivedAt !== null)
     .map((child): Mutation => ({ ...buildUpsert('children', child), operation: 'delete' }));
   rejections.push(...(await pushInBatches(context, [...retries, ...archivals])));

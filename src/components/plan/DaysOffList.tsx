@@ -44,7 +44,7 @@ export function DaysOffList() {
             icon="cafe-outline"
             tone="other"
             title={formatPeriod(period)}
-            subtitle={children[period.childId ?? '']?.name ?? t('plan.daysOff.family')}
+            subtitle={children.get(period.childId ?? '')?.name ?? t('plan.daysOff.family')}
             trailing={
               <IconButton
                 isPlain

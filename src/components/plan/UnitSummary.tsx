@@ -13,7 +13,7 @@ import { FailedSyncTag } from './FailedSyncTag';
 /** The content of a unit's card. */
 export function UnitSummary({ progress: { unit, lessons } }: { progress: UnitProgress }) {
   const { t } = useTranslation();
-  const childName = useAppSelector((state) => selectTables(state).children[unit.childId]?.name);
+  const childName = useAppSelector((state) => selectTables(state).children.get(unit.childId)?.name);
   const done = lessons.filter(({ isDone }) => isDone).length;
   const unplannedCount = lessons.filter(({ itemCount }) => itemCount === 0).length;
   const progressLabel = t('plan.units.progress', { done, count: lessons.length });

@@ -23,7 +23,9 @@ interface RecordCardProps {
 export const RecordCard = memo(function RecordCard({ record, foldedQuery }: RecordCardProps) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const childName = useAppSelector((state) => selectTables(state).children[record.childId]?.name);
+  const childName = useAppSelector(
+    (state) => selectTables(state).children.get(record.childId)?.name,
+  );
   return (
     <Card
       testID="record-card"

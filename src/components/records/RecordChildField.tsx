@@ -17,7 +17,7 @@ export function RecordChildField({ control, original }: RecordChildFieldProps) {
   const children = useAppSelector(selectAllChildren);
   // A record that the server already holds may stay with its archived child.
   const storedChildId = useAppSelector(
-    (state) => state.snapshot.tables.records[original?.id ?? '']?.childId,
+    (state) => state.snapshot.tables.records.get(original?.id ?? '')?.childId,
   );
   const options = useMemo(
     () => children.filter((child) => !child.archivedAt || child.id === storedChildId),

@@ -24,7 +24,7 @@ export function FailedChangeCard({ mutation }: { mutation: FailedMutation }) {
   const tables = useAppSelector(selectTables);
   const { collection, entityId, kind } = mutation;
   const cause = classifyFailureCause(mutation, mutation.state.code);
-  const record = collection === 'records' ? tables.records[entityId] : undefined;
+  const record = collection === 'records' ? tables.records.get(entityId) : undefined;
 
   function getName(entry: QueuedMutation): string {
     return findEntityName(entry, tables) ?? t(`sync.collections.${entry.collection}`);

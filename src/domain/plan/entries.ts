@@ -1,5 +1,5 @@
 import type { Child, Lesson, PlanItem, Step, Unit } from '../../generated/api';
-import { compareByCreation, type Tables } from '../entities';
+import { compareByCreation, type StoredRecord, type Tables } from '../entities';
 
 /** In the order in which a class goes through them. */
 export const STEPS = [
@@ -22,10 +22,10 @@ export interface PlanEntry {
 
 export type EntryStatus = 'done' | 'overdue' | 'pending';
 
-/** Omits an item whose parents have not been pulled yet. */
-export function buildEntries(tables: Omit<Tables, 'nonSchoolPeriods'>): PlanEntry[] {
-  const recordsByItemId = new Map<string, Tables['records'][string]>();
-  for (const record of Object.values(tables.records)) {
+/** The oldest record that links to each item. */
+export function indexRecordsByItem(records: Tables['records']): Map<string, StoredRecord> {
+  const recordsByItemId = new Map<string, StoredRecord>();
+  for (const record of records.values()) {
     if (record.planItemId === null) continue;
     const otherRecord = recordsByItemId.get(record.planItemId);
     if (!otherRecord || compareByCreation(record, otherRecord) < 0) {
@@ -33,11 +33,19 @@ export function buildEntries(tables: Omit<Tables, 'nonSchoolPeriods'>): PlanEntr
     }
   }
 
+  return recordsByItemId;
+}
+
+/** Omits an item whose parents have not been pulled yet. */
+export function buildEntries(
+  tables: Pick<Tables, 'children' | 'units' | 'lessons' | 'planItems'>,
+  recordsByItemId: Map<string, StoredRecord>,
+): PlanEntry[] {
   const entries = [];
-  for (const item of Object.values(tables.planItems)) {
-    const lesson = tables.lessons[item.lessonId];
-    const unit = lesson && tables.units[lesson.unitId];
-    const child = tables.children[item.childId];
+  for (const item of tables.planItems.values()) {
+    const lesson = tables.lessons.get(item.lessonId);
+    const unit = lesson && tables.units.get(lesson.unitId);
+    const child = tables.children.get(item.childId);
     if (!lesson || !unit || !child) continue;
     entries.push({ item, lesson, unit, child, recordId: recordsByItemId.get(item.id)?.id ?? null });
   }

@@ -3,7 +3,7 @@ import { buildPlanEntries, buildPlanTables } from '../../../dev/testing/plan';
 import { groupBy } from '../arrays';
 import { getWeekday } from './calendar';
 import { calculateEdgeVelocity, findDropIndex } from './dragGeometry';
-import { buildEntries } from './entries';
+import { buildEntries, indexRecordsByItem } from './entries';
 import { buildDay, buildMonth, buildWeek, listOverdueEntries } from './views';
 
 const TODAY = '2027-03-10';
@@ -66,13 +66,15 @@ test('a month that starts on Sunday has six empty cells before it', () => {
 
 test('an item stays done while one of two records links to it', () => {
   const tables = buildPlanTables([{ dueDate: TODAY, isDone: true }]);
-  const records = { second: { ...tables.records['record-0'], id: 'second' } };
+  const records = new Map([['second', { ...tables.records.get('record-0'), id: 'second' }]]);
 
-  expect(buildEntries({ ...tables, records })[0].recordId).toBe('second');
+  expect(buildEntries(tables, indexRecordsByItem(records))[0].recordId).toBe('second');
 });
 
 test('an item whose lesson has not been pulled is left out', () => {
-  expect(buildEntries({ ...buildPlanTables([{ dueDate: TODAY }]), lessons: {} })).toEqual([]);
+  expect(
+    buildEntries({ ...buildPlanTables([{ dueDate: TODAY }]), lessons: new Map() }, new Map()),
+  ).toEqual([]);
 });
 
 test('a date before 1970 has the right weekday', () => {

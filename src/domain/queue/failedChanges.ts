@@ -24,9 +24,9 @@ export function classifyFailureCause({ collection }: QueuedMutation, code: strin
 /** The title or name by which the user knows the mutated entity, if it has one. */
 export function findEntityName(mutation: QueuedMutation, tables: Tables): string | undefined {
   const values: Record<string, unknown> = {
-    ...tables[mutation.collection][mutation.entityId],
+    ...tables[mutation.collection].get(mutation.entityId),
     ...mutation.fields,
   };
-  const name = values.title ?? values.name ?? tables.lessons[String(values.lessonId)]?.title;
+  const name = values.title ?? values.name ?? tables.lessons.get(String(values.lessonId))?.title;
   return typeof name === 'string' ? name : undefined;
 }

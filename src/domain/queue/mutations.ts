@@ -27,8 +27,8 @@ export function getLocalPhotoPath({ fields }: Change): string | null {
 
 /** Never stamps an edit earlier than its row: with a slow clock, it would lose to that row. */
 export function createMutation(change: Change, tables: Tables, now: string): QueuedMutation {
-  const rowTime = tables[change.collection][change.entityId]?.updatedAt ?? now;
-  const record = change.kind === 'update' ? tables.records[change.entityId] : undefined;
+  const rowTime = tables[change.collection].get(change.entityId)?.updatedAt ?? now;
+  const record = change.kind === 'update' ? tables.records.get(change.entityId) : undefined;
   return {
     ...change,
     id: createId(),

@@ -4,7 +4,7 @@ import type { Entity, Tables } from '../entities';
 import { addSearchText } from '../records/search';
 import { getParentIds, type QueuedMutation } from './mutations';
 
-type Table = Record<string, Entity>;
+type Table = Map<string, Entity>;
 
 /** Keeps the identity of an unchanged pending entity, so that its row does not render again. */
 const upsertResults = new WeakMap<object, { base: Entity | undefined; result: Entity }>();
@@ -14,7 +14,8 @@ export function applyQueue(snapshot: Tables, queue: QueuedMutation[]): Tables {
   const tables = { ...snapshot };
 
   function getWritableTable<Name extends CollectionName>(name: Name): Tables[Name] {
-    if (tables[name] === snapshot[name]) tables[name] = { ...snapshot[name] };
+    if (tables[name] === snapshot[name])
+      tables[name] = new Map<string, Entity>(snapshot[name]) as Tables[Name];
     return tables[name];
   }
 
@@ -23,33 +24,33 @@ export function applyQueue(snapshot: Tables, queue: QueuedMutation[]): Tables {
     const { collection, entityId } = mutation;
     const table: Table = getWritableTable(collection);
     if (mutation.kind === 'delete') {
-      if (collection !== 'children') delete table[entityId];
+      if (collection !== 'children') table.delete(entityId);
       if (collection !== 'records') parentDeletionTimes.set(entityId, mutation.updatedAt);
-    } else if (table[entityId] || mutation.kind === 'create' || mutation.baseFields) {
-      table[entityId] = applyUpsert(table[entityId], mutation);
+    } else if (table.has(entityId) || mutation.kind === 'create' || mutation.baseFields) {
+      table.set(entityId, applyUpsert(table.get(entityId), mutation));
     }
   }
   if (parentDeletionTimes.size === 0) return tables;
 
   for (const collection of ['units', 'lessons', 'planItems', 'nonSchoolPeriods'] as const) {
-    for (const entity of Object.values<Entity>(tables[collection])) {
+    for (const entity of tables[collection].values()) {
       const deletedParentId = getParentIds({ fields: entity }).find((id) =>
         parentDeletionTimes.has(id),
       );
       if (deletedParentId === undefined) continue;
-      delete getWritableTable(collection)[entity.id];
+      getWritableTable(collection).delete(entity.id);
       parentDeletionTimes.set(entity.id, entity.updatedAt);
     }
   }
-  for (const record of Object.values(tables.records)) {
+  for (const record of tables.records.values()) {
     if (record.planItemId !== null && parentDeletionTimes.has(record.planItemId)) {
-      getWritableTable('records')[record.id] = { ...record, planItemId: null };
+      getWritableTable('records').set(record.id, { ...record, planItemId: null });
     }
   }
   // A deleted child is archived. Selectors hide it once no record refers to it.
-  for (const child of Object.values(tables.children)) {
+  for (const child of tables.children.values()) {
     const archivedAt = parentDeletionTimes.get(child.id);
-    if (archivedAt) getWritableTable('children')[child.id] = { ...child, archivedAt };
+    if (archivedAt) getWritableTable('children').set(child.id, { ...child, archivedAt });
   }
   return tables;
 }

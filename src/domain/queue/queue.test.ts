@@ -1,4 +1,5 @@
 import { buildChildFields, buildRecordFields } from '../../../dev/testing/fields';
+import { buildTables } from '../../../dev/testing/tables';
 import { buildCreation, buildDeletion } from '../changes';
 import { createEmptyTables } from '../entities';
 import { selectNextBatch } from './batch';
@@ -20,7 +21,7 @@ const childCreation = buildCreation('children', buildChildFields(), 'child');
 const recordCreation = buildCreation('records', buildRecordFields('child'), 'record');
 
 test('an edit is never stamped earlier than its row', () => {
-  const tables = { ...createEmptyTables(), records: { record: { updatedAt: '2028-01-01' } } };
+  const tables = buildTables({ records: [{ id: 'record', updatedAt: '2028-01-01' }] });
 
   expect(createMutation(buildEdit({}), tables, NOW).updatedAt).toBe('2028-01-01');
 });
@@ -80,26 +81,26 @@ test('an unsent edit shows over a newer pulled row', () => {
     id: 'record',
     updatedAt: '2028',
   };
-  const snapshot = { ...createEmptyTables(), records: { record: pulled } };
+  const snapshot = buildTables({ records: [pulled] });
 
   const { records } = applyQueue(snapshot, [buildMutation(buildEdit({ title: 'Unsent' }))]);
 
-  expect(records.record).toMatchObject({ title: 'Unsent', body: 'Pulled' });
+  expect(records.get('record')).toMatchObject({ title: 'Unsent', body: 'Pulled' });
 });
 
 test("a child's unsent deletion removes its plan and unlinks its record", () => {
-  const snapshot = {
-    ...createEmptyTables(),
-    children: { child: { id: 'child', archivedAt: null } },
-    units: { unit: { id: 'unit', childId: 'child', updatedAt: NOW } },
-    lessons: { lesson: { id: 'lesson', unitId: 'unit', updatedAt: NOW } },
-    planItems: { item: { id: 'item', lessonId: 'lesson', updatedAt: NOW } },
-    records: { record: { id: 'record', childId: 'child', planItemId: 'item' } },
-  };
-
-  expect(applyQueue(snapshot, [buildMutation(buildDeletion('children', 'child'))])).toEqual({
-    ...createEmptyTables(),
-    children: { child: { id: 'child', archivedAt: NOW } },
-    records: { record: { id: 'record', childId: 'child', planItemId: null } },
+  const snapshot = buildTables({
+    children: [{ id: 'child', archivedAt: null }],
+    units: [{ id: 'unit', childId: 'child', updatedAt: NOW }],
+    lessons: [{ id: 'lesson', unitId: 'unit', updatedAt: NOW }],
+    planItems: [{ id: 'item', lessonId: 'lesson', updatedAt: NOW }],
+    records: [{ id: 'record', childId: 'child', planItemId: 'item' }],
   });
+
+  expect(applyQueue(snapshot, [buildMutation(buildDeletion('children', 'child'))])).toEqual(
+    buildTables({
+      children: [{ id: 'child', archivedAt: NOW }],
+      records: [{ id: 'record', childId: 'child', planItemId: null }],
+    }),
+  );
 });

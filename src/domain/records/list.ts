@@ -5,7 +5,7 @@ import { compareByCreation, type StoredRecord } from '../entities';
 export type RecordListRow = string | StoredRecord;
 
 /** Newest first. Sorts within each day, which keeps the cost linear in the number of records. */
-export function sortRecords(records: StoredRecord[]): StoredRecord[] {
+export function sortRecords(records: Iterable<StoredRecord>): StoredRecord[] {
   const recordsByDate = groupBy(records, ({ date }) => date);
   return [...recordsByDate.keys()]
     .sort()

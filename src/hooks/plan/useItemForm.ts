@@ -20,9 +20,9 @@ function suggestSeries(dueDate: string) {
 
 function buildInitialValues(state: RootState, params: PlanItemEditorParams): ItemFormValues {
   const { planItems, lessons, units } = selectTables(state);
-  const item = planItems[params.itemId ?? ''];
-  const lesson = lessons[item?.lessonId ?? params.lessonId ?? ''];
-  const unit = units[lesson?.unitId ?? ''];
+  const item = planItems.get(params.itemId ?? '');
+  const lesson = lessons.get(item?.lessonId ?? params.lessonId ?? '');
+  const unit = units.get(lesson?.unitId ?? '');
   const dueDate = item?.dueDate ?? params.dueDate ?? getToday();
   return {
     childId: unit?.childId ?? selectPlanChildId(state) ?? selectActiveChildren(state)[0]?.id ?? '',

@@ -27,7 +27,7 @@ function copyValues(values: RecordFormValues): RecordFormValues {
 }
 
 function createDraft(state: RootState, { recordId, prefill }: RecordEditorParams): RecordDraft {
-  const record = recordId ? selectTables(state).records[recordId] : undefined;
+  const record = recordId ? selectTables(state).records.get(recordId) : undefined;
   const children = selectActiveChildren(state);
   if (record) {
     const fields = extractFields<'records'>(record);

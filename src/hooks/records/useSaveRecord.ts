@@ -17,11 +17,11 @@ export function useSaveRecord() {
     const state = store.getState();
     const failed = selectFailedMutation(state, recordId);
     if (failed) return classifyFailureCause(failed, failed.state.code) === 'deleted';
-    return !selectTables(state).records[recordId];
+    return !selectTables(state).records.has(recordId);
   }
 
   return async function saveRecord({ id, original }: RecordDraft, values: ValidRecordValues) {
-    const planItem = selectTables(store.getState()).planItems[values.planItemId ?? ''];
+    const planItem = selectTables(store.getState()).planItems.get(values.planItemId ?? '');
     if (original && !isDeleted(original.id)) {
       await sync.saveChanges([buildRecordUpdate(original, values, planItem?.childId)]);
       return 1;

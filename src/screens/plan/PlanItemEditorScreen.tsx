@@ -39,7 +39,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
   const saveWithUndo = useSaveWithUndo();
   const periods = useAppSelector(selectPeriods);
   const planItems = useAppSelector((state) => selectTables(state).planItems);
-  const [original] = useState(planItems[itemId ?? '']);
+  const [original] = useState(planItems.get(itemId ?? ''));
   const { form, units, lessons, hasNewUnit, hasNewLesson } = useItemForm(route.params);
   const { control } = form;
   const { dirtyFields } = form.formState;
@@ -53,7 +53,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
     (values) => {
       const changes = buildItemChanges(values, {
         original,
-        plannedItems: Object.values(planItems),
+        plannedItems: [...planItems.values()],
         periods,
         nextLessonOrder: getNextOrder(lessons),
       });
@@ -64,7 +64,7 @@ export function PlanItemEditorScreen({ route }: ScreenProps<'PlanItemEditor'>) {
   );
 
   const title = t(itemId ? 'plan.item.edit' : 'plan.item.new');
-  if (itemId && !planItems[itemId]) return <NotFoundScreen title={title} />;
+  if (itemId && !planItems.has(itemId)) return <NotFoundScreen title={title} />;
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={title} />}

@@ -19,7 +19,7 @@ import { selectTables } from '../../store/entitySelectors';
 
 export function RenameLessonScreen({ route }: ScreenProps<'RenameLesson'>) {
   const { t } = useTranslation();
-  const lesson = useAppSelector((state) => selectTables(state).lessons[route.params.lessonId]);
+  const lesson = useAppSelector((state) => selectTables(state).lessons.get(route.params.lessonId));
   if (!lesson) return <NotFoundScreen title={t('plan.lessons.rename')} />;
   return <RenameForm lesson={lesson} />;
 }

@@ -27,7 +27,7 @@ export function UnitEditorScreen({ navigation, route }: ScreenProps<'UnitEditor'
   const toast = useToast();
   const { sync } = useRuntime();
   const filteredChildId = useAppSelector(selectPlanChildId);
-  const unit = useAppSelector((state) => selectTables(state).units[unitId ?? '']);
+  const unit = useAppSelector((state) => selectTables(state).units.get(unitId ?? ''));
   const [original] = useState(unit);
   const form = useForm({
     resolver: zodResolver(unitFormSchema),

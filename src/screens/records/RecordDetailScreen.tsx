@@ -31,8 +31,10 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
   const { format } = useDateFormatter();
   const dialog = useDialog();
   const saveWithUndo = useSaveWithUndo();
-  const record = useAppSelector((state) => selectTables(state).records[recordId]);
-  const child = useAppSelector((state) => record && selectTables(state).children[record.childId]);
+  const record = useAppSelector((state) => selectTables(state).records.get(recordId));
+  const child = useAppSelector(
+    (state) => record && selectTables(state).children.get(record.childId),
+  );
   const planEntry = useAppSelector((state) => selectPlanEntry(state, record?.planItemId));
   const failedMutation = useAppSelector((state) => selectFailedMutation(state, recordId));
 
