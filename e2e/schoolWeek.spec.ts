@@ -119,6 +119,7 @@ test('a school week with three children, two days of it offline, ends in a book'
     await startDay(page, '2027-03-10');
     await expect(getText(page, 'Overdue · 1')).toBeVisible();
     for (const title of ['Vowel E', 'Stems', 'Thirds']) await completeItem(page, title);
+    await page.clock.setFixedTime(new Date('2027-03-10T17:00:00-03:00'));
     await openTab(page, 'Record');
     await fillNewRecord(page, 'The botanical garden', 'We found a pé de açaí by the lake.');
     for (const { name } of CHILDREN) await page.getByRole('checkbox', { name }).click();

@@ -165,4 +165,6 @@ test('a finished day, offline', async ({ page, context }) => {
   await captureScreen(page, 'plan-today-done');
   await openTab(page, 'Week');
   await captureScreen(page, 'plan-week-offline');
+  await pressButton(page, 'Next week');
+  await captureScreen(page, 'plan-week-copy');
 });

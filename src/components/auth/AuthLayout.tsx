@@ -8,6 +8,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brandColors } from '../../config/colors';
 import { spacing } from '../../config/layout';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStyles } from '../../hooks/useTheme';
 import { OfflineBanner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -31,6 +32,8 @@ export function AuthLayout({ title, isWelcome, onBack, children }: AuthLayoutPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
+  const hasLargeLogo = isWelcome && !isCompact;
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
@@ -47,8 +50,8 @@ export function AuthLayout({ title, isWelcome, onBack, children }: AuthLayoutPro
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.brand, isWelcome && styles.welcomeBrand]}>
-          <Logo size={isWelcome ? 92 : 60} />
+        <View style={[styles.brand, hasLargeLogo && styles.largeBrand]}>
+          <Logo size={hasLargeLogo ? 92 : 60} />
           <Text variant={isWelcome ? 'display' : 'title'} color="onBrand" allowFontScaling={false}>
             {t('common.appName')}
           </Text>
@@ -64,7 +67,7 @@ export function AuthLayout({ title, isWelcome, onBack, children }: AuthLayoutPro
           )}
         </View>
         <View style={[styles.panel, { paddingBottom: insets.bottom + 24 }]}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
             {title}
           </Text>
           <OfflineBanner message={t('auth.offline')} />
@@ -80,7 +83,7 @@ const useStyles = createStyles((colors) => ({
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '75%' },
   content: { flexGrow: 1 },
   brand: { alignItems: 'center', gap: 6, paddingTop: 16, paddingHorizontal: 36, paddingBottom: 34 },
-  welcomeBrand: { paddingTop: 36 },
+  largeBrand: { paddingTop: 36 },
   backButton: { position: 'absolute', top: 4, left: spacing.gutter - 2 },
   panel: {
     flexGrow: 1,

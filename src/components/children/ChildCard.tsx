@@ -17,24 +17,23 @@ export function ChildCard({ child, onPress }: { child: Child; onPress: () => voi
   const { t } = useTranslation();
   const age = calculateAge(child.birthDate, useToday());
   const recordCount = useAppSelector((state) => selectRecordCountsByChild(state).get(child.id));
-  const details = [
-    t('children.age', { count: Math.max(0, age) }),
-    t(`stages.${child.stage}`),
-    t('records.count', { count: recordCount ?? 0 }),
-  ];
+  const details = [t('children.age', { count: Math.max(0, age) }), t(`stages.${child.stage}`)];
   return (
     <Card onPress={onPress}>
       <Row gap={spacing.gap}>
         <ChildAvatar child={child} size={48} />
-        <Column fills gap={2}>
+        <Column fills gap={0}>
           <Text variant="cardTitle">{child.name}</Text>
           <Text variant="metadata" color="secondaryText">
             {details.join(' · ')}
           </Text>
-          <SyncStatusTag entityId={child.id} />
+          <Text variant="metadata" color="secondaryText">
+            {t('records.count', { count: recordCount ?? 0 })}
+          </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       </Row>
+      <SyncStatusTag entityId={child.id} />
       {child.learningStyle !== '' && (
         <Text variant="control" weight="regular" numberOfLines={3}>
           {child.learningStyle}

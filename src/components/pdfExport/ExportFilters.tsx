@@ -6,8 +6,9 @@ import { getQuarterRange, QUARTERS } from '../../domain/pdfExport/book';
 import type { Child } from '../../generated/api';
 import { useToday } from '../../hooks/useToday';
 import { ChildAvatar } from '../children/ChildAvatar';
+import { ChipGroup } from '../ChipGroup';
 import { DateRangeChip } from '../DateRangeChip';
-import { Chip, ChipRow } from '../ui/Chip';
+import { Chip } from '../ui/Chip';
 import { OptionSheet } from '../ui/OptionSheet';
 
 interface ExportFiltersProps {
@@ -37,7 +38,7 @@ export function ExportFilters(props: ExportFiltersProps) {
 
   return (
     <>
-      <ChipRow>
+      <ChipGroup>
         <Chip
           hasChevron
           label={child.name}
@@ -45,7 +46,7 @@ export function ExportFilters(props: ExportFiltersProps) {
           onPress={() => setIsChoosingChild(true)}
         />
         <DateRangeChip hasChevron presets={presets} value={range} onChange={onChangeRange} />
-      </ChipRow>
+      </ChipGroup>
       <OptionSheet
         isOpen={isChoosingChild}
         title={t('records.form.child')}

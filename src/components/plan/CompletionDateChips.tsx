@@ -3,8 +3,8 @@ import { usePlanLink } from '../../hooks/plan/usePlanLink';
 import type { RecordForm } from '../../hooks/records/useRecordDraft';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useToday } from '../../hooks/useToday';
+import { ChipGroup } from '../ChipGroup';
 import { Chip } from '../ui/Chip';
-import { ChipGroup } from './ChipGroup';
 
 /** For an overdue item, dates the record on the planned day or today in one tap. */
 export function CompletionDateChips({ form }: { form: RecordForm }) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { buildDeletion } from '../../domain/changes';
-import type { DateRange } from '../../domain/dates';
 import { useAction } from '../../hooks/useAction';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
@@ -15,7 +14,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 /** Current and future periods first, then past ones from the most recent. */
 export function DaysOffList() {
   const { t } = useTranslation();
-  const { format, formatRange } = useDateFormatter();
+  const { formatRange } = useDateFormatter();
   const today = useToday();
   const saveWithUndo = useSaveWithUndo();
   const periods = useAppSelector(selectPeriods);
@@ -24,11 +23,6 @@ export function DaysOffList() {
     saveWithUndo([buildDeletion('nonSchoolPeriods', periodId)], t('plan.daysOff.removed')),
   );
   if (periods.length === 0) return null;
-
-  function formatPeriod(range: DateRange): string {
-    if (range.startDate === range.endDate) return format(range.startDate, 'shortDate');
-    return formatRange(range);
-  }
 
   const sortedPeriods = [
     ...periods.filter(({ endDate }) => endDate >= today),
@@ -43,13 +37,13 @@ export function DaysOffList() {
             key={period.id}
             icon="cafe-outline"
             tone="other"
-            title={formatPeriod(period)}
+            title={formatRange(period)}
             subtitle={children.get(period.childId ?? '')?.name ?? t('plan.daysOff.family')}
             trailing={
               <IconButton
                 isPlain
                 icon="trash-outline"
-                label={t('plan.daysOff.remove', { period: formatPeriod(period) })}
+                label={t('plan.daysOff.remove', { period: formatRange(period) })}
                 onPress={() => removePeriod(period.id)}
               />
             }

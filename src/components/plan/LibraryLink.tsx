@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../config/layout';
+import { spacing } from '../../config/layout';
 import type { Lesson } from '../../generated/api';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Row } from '../ui/Stack';
+import { TextLink } from '../ui/TextLink';
 
 /** Opens the library lesson that `lesson` was made from, if any. `inset` aligns it with a title. */
 export function LibraryLink({ lesson, inset }: { lesson: Lesson; inset: number }) {
@@ -14,28 +13,15 @@ export function LibraryLink({ lesson, inset }: { lesson: Lesson; inset: number }
   const { libraryItemId, title } = lesson;
   if (libraryItemId === null) return null;
   return (
-    <Touchable
-      aria-label={`${t('plan.openLesson')}: ${title}`}
-      onPress={() => navigation.navigate('LibraryLesson', { libraryItemId })}
-      style={[styles.link, { marginLeft: inset }]}
-    >
-      <Icon name="library-outline" size={15} color="primary" />
-      <Text variant="metadata" weight="medium" color="primary">
-        {t('plan.openLesson')}
-      </Text>
-    </Touchable>
+    <Row style={[styles.row, { marginLeft: inset }]}>
+      <TextLink
+        icon="library-outline"
+        label={t('plan.openLesson')}
+        accessibleLabel={`${t('plan.openLesson')}: ${title}`}
+        onPress={() => navigation.navigate('LibraryLesson', { libraryItemId })}
+      />
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  // The negative margin takes the target's extra height from the padding above it.
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: 5,
-    minHeight: sizes.touchTarget,
-    marginTop: -16,
-    paddingRight: 12,
-  },
-});
+const styles = StyleSheet.create({ row: { marginTop: -4, paddingBottom: spacing.gap } });

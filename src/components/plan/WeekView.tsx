@@ -12,6 +12,7 @@ import { selectPlanIndex } from '../../store/planSelectors';
 import { Toolbar } from '../ui/Screen';
 import { PlanChildFilter } from './ChildFilter';
 import type { DateSelectionProps } from './DayCell';
+import { EmptyWeekBanner } from './EmptyWeekBanner';
 import { DraggedCard } from './WeekCard';
 import { WeekColumn } from './WeekColumn';
 import { WeekStrip } from './WeekStrip';
@@ -66,6 +67,7 @@ export function WeekView({ selectedDate, onSelectDate }: DateSelectionProps) {
           selectedDate={selectedDate}
           onSelectDate={selectDate}
         />
+        {days.every((day) => day.entries.length === 0) && <EmptyWeekBanner date={selectedDate} />}
       </Toolbar>
       <Animated.ScrollView
         ref={columnsRef}

@@ -64,5 +64,5 @@ function Statistic({ count, name }: { count: number; name: 'records' | 'taughtDa
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', gap: spacing.smallGap },
   statistic: { flexGrow: 1, flexShrink: 1 },
-  inlineStatistic: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.smallGap },
+  inlineStatistic: { flexDirection: 'row', alignItems: 'center', gap: spacing.smallGap },
 });

@@ -1,15 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RegionChoice } from '../../domain/regions';
 import { useSearchRegionsQuery } from '../../generated/api';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ErrorState } from '../ui/EmptyState';
+import { SearchIllustration } from '../ui/Illustration';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { SkeletonList } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export type FoundRegion = Required<RegionChoice>;
@@ -23,6 +25,9 @@ export function RegionSheet({ isOpen, onSelect, onClose }: RegionSheetProps) {
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
 
+  // Always as tall as it can be, so that the search field stays still while the results change.
+  const minHeight = useWindowDimensions().height * 0.8;
+
   function selectRegion(region: FoundRegion) {
     onClose();
     onSelect(region);
@@ -31,7 +36,7 @@ export function RegionSheet({ isOpen, onSelect, onClose }: RegionSheetProps) {
   return (
     <Sheet isOpen={isOpen} title={t('regions.label')} onClose={onClose}>
       <SearchField label={t('regions.search')} value={text} onChange={setText} autoFocus />
-      <View style={styles.results}>
+      <View style={{ minHeight }}>
         <RegionResults query={query} onSelect={selectRegion} />
       </View>
     </Sheet>
@@ -49,9 +54,12 @@ function RegionResults({
   if (query && !data) return <SkeletonList count={3} />;
   if (!query || !data?.items.length) {
     return (
-      <Text color="secondaryText" isCentered>
-        {query ? t('regions.noMatch', { query }) : t('regions.prompt')}
-      </Text>
+      <Column align="center">
+        <SearchIllustration />
+        <Text color="secondaryText" isCentered>
+          {query ? t('regions.noMatch', { query }) : t('regions.prompt')}
+        </Text>
+      </Column>
     );
   }
   return (
@@ -63,6 +71,7 @@ function RegionResults({
             key={id}
             title={label}
             icon="location"
+            hasChevron={false}
             onPress={() => onSelect({ id, label, geo })}
           />
         );
@@ -70,5 +79,3 @@ function RegionResults({
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ results: { minHeight: 320 } });

@@ -4,10 +4,9 @@ import { useDateFormatter } from '../useDateFormatter';
 /** The number of items and their period, or null for no dates. */
 export function useSeriesSummary(sortedDates: string[]): string | null {
   const { t } = useTranslation();
-  const { format, formatRange } = useDateFormatter();
+  const { formatRange } = useDateFormatter();
   const [startDate, endDate] = [sortedDates[0], sortedDates.at(-1)];
   if (!startDate || !endDate) return null;
-  const period =
-    startDate === endDate ? format(startDate, 'shortDate') : formatRange({ startDate, endDate });
+  const period = formatRange({ startDate, endDate });
   return `${t('plan.itemCount', { count: sortedDates.length })} · ${period}`;
 }

@@ -68,7 +68,7 @@ export const auth = {
     },
     child: {
       title: 'Who are you teaching?',
-      message: 'Add your first child. Brothers and sisters can join later.',
+      message: 'Add one child now, and any others later.',
       submit: 'Add child',
     },
   },

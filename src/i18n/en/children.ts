@@ -23,7 +23,7 @@ export const children = {
     learningStyle: 'Learning style',
     learningStylePlaceholder: 'What helps this child learn best?',
     consent:
-      'By saving, you confirm that you are this child’s parent or guardian and agree to Candeia storing these details. Other members never see them.',
+      'By saving, you confirm that you are this child’s parent or guardian, and agree to Candeia storing these details privately.',
   },
   delete: {
     action: 'Delete child',

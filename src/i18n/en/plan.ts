@@ -27,6 +27,7 @@ export const plan = {
   dueOn: 'Due {{date}}',
   dueYesterday: 'Due yesterday',
   emptyDay: 'Nothing planned for this day.',
+  emptyWeek: 'Nothing planned this week',
   moveDates: 'From {{from}} to {{to}}',
   openLesson: 'Open lesson',
   optionsFor: 'Options for {{title}}',

@@ -24,10 +24,8 @@ export const pdfExport: typeof english.pdfExport = {
   missingPhotos: {
     title: 'Compartilhar sem todas as fotos?',
     confirm: 'Compartilhar assim mesmo',
-    message_one:
-      '{{count}} foto não está neste celular e sairá como um quadro vazio. Conecte-se para incluí-la.',
-    message_other:
-      '{{count}} fotos não estão neste celular e sairão como quadros vazios. Conecte-se para incluí-las.',
+    message_one: '{{count}} foto não está neste celular e sairá em branco sem conexão.',
+    message_other: '{{count}} fotos não estão neste celular e sairão em branco sem conexão.',
   },
   document: {
     title: 'Registro de aprendizagem',

@@ -212,6 +212,15 @@ describe('rescheduling', () => {
     expect(await listSynced(app, 'planItems', 'dueDate')).toEqual(['2027-04-02']);
   });
 
+  test('an empty week is filled from the one before in one tap', async () => {
+    const app = await openPlan({ Fox: '2027-03-04' });
+    await pressControl('Week', 'tab');
+
+    await pressControl('Copy last week');
+
+    expect(await listSynced(app, 'planItems', 'dueDate')).toEqual(['2027-03-04', '2027-03-11']);
+  });
+
   test('copying last week twice adds its items once', async () => {
     const app = await openPlan({ Fox: '2027-03-04' });
 

@@ -1,10 +1,10 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { toggleValue } from '../../../domain/arrays';
+import { ChipGroup } from '../../ChipGroup';
 import { Chip } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import type { Option } from '../../ui/OptionSheet';
 import type { ControlProps } from '../../ui/TextField';
-import { ChipGroup } from '../ChipGroup';
 
 interface ChoiceFieldProps {
   label: string;

@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { parseLessonTitles } from '../../../domain/plan/units';
 import { TextField, type ControlProps } from '../../ui/TextField';
 
@@ -13,10 +14,13 @@ export function LessonTitlesField<Values extends FieldValues, Output>(
     <TextField
       {...props}
       multiline
-      numberOfLines={8}
+      style={styles.input}
       label={t('plan.lessons.title')}
       placeholder={t('plan.lessons.placeholder')}
       hint={count > 0 ? t('plan.lessons.count', { count }) : t('plan.lessons.hint')}
     />
   );
 }
+
+// A long pasted list scrolls inside the field, so that its count stays in view.
+const styles = StyleSheet.create({ input: { minHeight: 180, maxHeight: 220 } });
