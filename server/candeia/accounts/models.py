@@ -23,7 +23,11 @@ class PlanStatus(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "created_at", "id"), declare_substring_index("search_text"))
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index("ix_users_suspended", "id", postgresql_where="suspended_at IS NOT NULL"),
+        declare_substring_index("search_text"),
+    )
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)

@@ -6,7 +6,8 @@ from sqlalchemy.orm import joinedload
 from candeia.accounts.models import User
 from candeia.community.members import describe_member
 from candeia.database import db
-from candeia.errors import ApiError
+from candeia.errors import ApiError, NotFoundError
+from candeia.moderation.blocks import is_blocked_between, select_blocked_ids
 from candeia.pagination import PageQuery, paginate_rows
 from candeia.rate_limits import check_member_rate_limit
 from candeia.villas.events import VillaEvent
@@ -24,6 +25,8 @@ JOIN_REQUEST_LIMIT = "30/day"
 
 def create_join_request(member: User, villa_id: UUID, introduction: str) -> JoinRequest:
     villa = lock_active_villa(villa_id)
+    if villa.coordinator.suspended_at or is_blocked_between(member.id, villa.coordinator_id):
+        raise NotFoundError("villa", villa_id)
     key = {"villa_id": villa_id, "user_id": member.id}
     if villa.coordinator_id == member.id:
         raise ApiError(409, "own_villa", "a coordinator cannot request their own villa")
@@ -55,6 +58,7 @@ def list_pending_requests(villa: VillaRow, query: PageQuery) -> JoinRequestPage:
     statement = (
         select(JoinRequestRow)
         .filter_by(villa_id=villa.id, status=JoinRequestStatus.PENDING)
+        .where(JoinRequestRow.user_id.not_in(select_blocked_ids(villa.coordinator_id)))
         .options(joinedload(JoinRequestRow.user))
     )
     key_columns = (JoinRequestRow.created_at, JoinRequestRow.id)

@@ -11,6 +11,7 @@ from candeia.accounts.models import User
 from candeia.clock import get_current_time
 from candeia.database import db
 from candeia.errors import FieldError, NotFoundError
+from candeia.moderation.blocks import select_blocked_ids
 from candeia.pagination import paginate_rows
 from candeia.regions.schemas import GeoPoint
 from candeia.regions.service import find_region, get_region_label
@@ -68,6 +69,8 @@ _SUMMARY_COLUMNS = (
 _SUMMARIES = select(Bundle[Any]("villa", *_SUMMARY_COLUMNS))
 _NEARBY_SUMMARIES = select(Bundle[Any]("villa", *_SUMMARY_COLUMNS, _DISTANCE_KM)).where(
     VillaRow.status == VillaStatus.ACTIVE,
+    VillaRow.coordinator_id.not_in(select_blocked_ids(_VIEWER_ID)),
+    ~exists().where(User.id == VillaRow.coordinator_id, User.suspended_at.is_not(None)),
     VillaRow.lat.between(bindparam("south"), bindparam("north")),
     VillaRow.lng.between(bindparam("west"), bindparam("east")),
     bindparam("radius_km") >= _DISTANCE_KM,
