@@ -52,7 +52,7 @@ test('liking a post renders no other post', async () => {
   app.api.on(`PUT /posts/${POST_ID}/like`, () => null);
   renderApp(app);
   await pressControl('Community', 'tab');
-  const [likeButton] = await screen.findAllByRole('button', { name: /^Like/ });
+  const [likeButton] = await screen.findAllByRole('button', { name: /^Like,/ });
 
   const texts = await recordRenderedTexts(() => pressElement(likeButton));
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 /**
- * Returns the function that closes the calling screen after a request. It does nothing if the user
- * left meanwhile, when `goBack` would close another screen.
+ * Returns the function that closes the calling screen. It does nothing once the screen has been
+ * left, as after a slow request or on a second tap, when `goBack` would close another screen.
  */
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/layout';
@@ -10,8 +10,11 @@ import { Button } from '../ui/Button';
 import { useDialog } from '../ui/Dialog';
 import { FieldRow } from '../ui/FieldRow';
 import { IconButton } from '../ui/IconButton';
+import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { ExpandablePhoto } from './Photo';
+
+const PLACEHOLDER_HEIGHT = 200;
 
 interface PhotoFieldProps {
   photoPath: string | null;
@@ -19,9 +22,12 @@ interface PhotoFieldProps {
   onChange: (photoPath: string | null) => void;
   /** Awaited before a picker opens, which is when Android may kill the app. */
   onBeforePick?: () => Promise<void>;
+  /** True from opening a picker until its photo is resized and stored, when a save would miss it. */
+  onPickingChange?: (isPicking: boolean) => void;
 }
 
-export function PhotoField({ photoPath, onChange, onBeforePick }: PhotoFieldProps) {
+export function PhotoField(props: PhotoFieldProps) {
+  const { photoPath, onChange, onBeforePick, onPickingChange } = props;
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { photos } = useRuntime();
@@ -45,22 +51,25 @@ export function PhotoField({ photoPath, onChange, onBeforePick }: PhotoFieldProp
     if (result.status === 'picked') onChange(await photos.addLocalPhoto(result.jpegBytes));
   });
 
+  useEffect(() => onPickingChange?.(isPicking), [isPicking, onPickingChange]);
+
   const sourceActions = [
     { label: t('photos.take'), icon: 'camera-outline', onPress: () => pickPhoto('camera') },
     { label: t('photos.choose'), icon: 'images-outline', onPress: () => pickPhoto('gallery') },
   ] as const;
 
+  if (isPicking) {
+    return (
+      <SkeletonList count={1}>
+        <Skeleton height={PLACEHOLDER_HEIGHT} />
+      </SkeletonList>
+    );
+  }
   if (photoPath === null) {
     return (
       <FieldRow>
         {sourceActions.map((action) => (
-          <Button
-            key={action.icon}
-            {...action}
-            variant="secondary"
-            isCompact
-            isDisabled={isPicking}
-          />
+          <Button key={action.icon} {...action} variant="secondary" isCompact />
         ))}
       </FieldRow>
     );

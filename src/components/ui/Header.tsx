@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../config/layout';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -34,13 +34,13 @@ interface StackHeaderProps extends HeaderProps {
 
 export function StackHeader({ title, actions, isClosable, children }: StackHeaderProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <Row style={styles.header}>
       <IconButton
         icon={isClosable ? 'close' : 'chevron-back'}
         label={t(isClosable ? 'common.close' : 'common.back')}
-        onPress={navigation.goBack}
+        onPress={closeScreen}
       />
       <Column fills>
         {children ?? (

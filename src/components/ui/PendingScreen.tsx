@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { OfflineBanner } from './Banner';
 import { ErrorState } from './EmptyState';
 import { StackHeader } from './Header';
@@ -7,17 +8,18 @@ import { SkeletonList } from './Skeleton';
 interface PendingScreenProps {
   title: string;
   query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  skeleton?: ReactNode;
 }
 
 /** A stack screen whose query has no data yet: skeletons, or the failure with Try again. */
-export function PendingScreen({ title, query }: PendingScreenProps) {
+export function PendingScreen({ title, query, skeleton = <SkeletonList /> }: PendingScreenProps) {
   return (
     <ScrollScreen header={<StackHeader title={title} />}>
       <OfflineBanner />
       {query.error && !query.isFetching ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
-        <SkeletonList />
+        skeleton
       )}
     </ScrollScreen>
   );

@@ -40,7 +40,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps & { child
       >
         <Row style={styles.header}>
           <Column fills>
-            <Text role="heading" variant="stackTitle" numberOfLines={2}>
+            <Text role="heading" variant="stackTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           </Column>
@@ -65,6 +65,10 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // The dark theme's background is as dark as the scrim.
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
     backgroundColor: colors.background,
   },
   header: { paddingLeft: 20, paddingRight: spacing.gutter - 2, paddingVertical: spacing.gap },

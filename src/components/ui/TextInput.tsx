@@ -73,6 +73,7 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 116, lineHeight: 22, textAlignVertical: 'top' },
+  // `maxHeight` keeps a long text's counter and error on screen.
+  multiline: { minHeight: 116, maxHeight: 240, lineHeight: 22, textAlignVertical: 'top' },
   trailing: { marginRight: -12 },
 }));

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../config/layout';
 import { UNDO_TOAST_DURATION_MS } from '../../config/limits';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequiredContext } from '../../hooks/useRuntime';
 import { createStyles } from '../../hooks/useTheme';
 import { describeError } from '../../i18n';
@@ -43,6 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [toast, setToast] = useState<ToastContent | null>(null);
 
   const api = useMemo<ToastApi>(
@@ -71,6 +73,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     toast?.undo?.().catch(api.showError);
   }
 
+  const undoLink = toast?.undo && <TextLink label={t('common.undo')} onPress={undoAction} />;
+
   return (
     <ToastContext value={api}>
       {children}
@@ -85,10 +89,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
               name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
               color={toast.isError ? 'danger' : 'success'}
             />
-            <Column fills>
+            <Column fills gap={0}>
               <Text variant="control">{toast.message}</Text>
+              {isLargeText && undoLink}
             </Column>
-            {toast.undo && <TextLink label={t('common.undo')} onPress={undoAction} />}
+            {!isLargeText && undoLink}
           </Animated.View>
         </KeyboardStickyView>
       )}
