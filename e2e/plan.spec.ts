@@ -194,6 +194,18 @@ test.describe('dragging in the week', () => {
     await expect(getColumnItem(page, '2027-03-14')).toBeVisible();
   });
 
+  test('the columns stay where they were scrolled when a banner appears', async ({ page }) => {
+    await openWeek(page);
+    const sunday = page.getByTestId('week-column-2027-03-14');
+    await sunday.scrollIntoViewIfNeeded();
+
+    await page.context().setOffline(true);
+    await expect(page.getByText('Offline').filter({ visible: true }).first()).toBeVisible();
+    await page.waitForTimeout(500);
+
+    await expect(sunday).toBeInViewport();
+  });
+
   test('a drop outside the week changes nothing', async ({ page }) => {
     await openWeek(page);
 

@@ -34,7 +34,7 @@ export async function pullChanges(context: SyncContext, replacesSnapshot = false
   store.dispatch(removeMutations(pulledMutations.map(({ id }) => id)));
 }
 
-export function convertToPage(response: PullResponse, replacesSnapshot: boolean): SnapshotPage {
+function convertToPage(response: PullResponse, replacesSnapshot: boolean): SnapshotPage {
   const entities = { ...response, records: response.records.map(addSearchText) };
   const rows = COLLECTION_NAMES.flatMap((collection) =>
     entities[collection].map((entity) => ({

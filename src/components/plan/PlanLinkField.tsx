@@ -21,9 +21,11 @@ export function PlanLinkField({ form }: { form: RecordForm }) {
   const [isOpen, setIsOpen] = useState(false);
   if (linkedEntry) return <CompletionBanner entry={linkedEntry} onUnlink={unlinkEntry} />;
 
-  const childEntries = entries.filter(
-    (entry) => isPending(entry) && (childIds.length === 0 || childIds.includes(entry.item.childId)),
-  );
+  // The item that the record was opened with counts as done until the record is saved without it.
+  const initialItemId = form.formState.defaultValues?.planItemId;
+  const childEntries = entries
+    .filter((entry) => isPending(entry) || entry.item.id === initialItemId)
+    .filter(({ item }) => childIds.length === 0 || childIds.includes(item.childId));
   if (childEntries.length === 0) return null;
 
   return (

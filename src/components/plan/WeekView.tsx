@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../config/layout';
@@ -29,6 +29,7 @@ export function WeekView({ selectedDate, onSelectDate }: DateSelectionProps) {
   const { fontScale } = useWindowDimensions();
   const width = COLUMN_WIDTH * Math.min(Math.max(1, fontScale), MAX_COLUMN_SCALE);
   const columnPitch = width + spacing.smallGap;
+  const contentWidthRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
   function findEntry(itemId: string | null) {
@@ -49,6 +50,12 @@ export function WeekView({ selectedDate, onSelectDate }: DateSelectionProps) {
 
   function scrollToDate(date: string, animated: boolean) {
     columnsRef.current?.scrollTo({ x: (getWeekday(date) - 1) * columnPitch, animated });
+  }
+
+  /** On a new width only: a banner changes the height, and must not scroll the columns back. */
+  function revealSelectedDate(contentWidth: number) {
+    if (contentWidth !== contentWidthRef.current) scrollToDate(selectedDate, false);
+    contentWidthRef.current = contentWidth;
   }
 
   function selectDate(date: string) {
@@ -75,7 +82,7 @@ export function WeekView({ selectedDate, onSelectDate }: DateSelectionProps) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={scrollHandler}
-        onContentSizeChange={() => scrollToDate(selectedDate, false)}
+        onContentSizeChange={revealSelectedDate}
         style={styles.week}
         contentContainerStyle={styles.columns}
       >

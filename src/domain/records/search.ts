@@ -26,7 +26,7 @@ export function addSearchText(record: LearningRecord): StoredRecord {
   return { ...record, searchText: foldText(parts.join(' ')) };
 }
 
-export function isFilterActive({ query, childId, subject, dateRange }: RecordFilter): boolean {
+function isFilterActive({ query, childId, subject, dateRange }: RecordFilter): boolean {
   return Boolean(query.trim() || childId || subject || dateRange);
 }
 

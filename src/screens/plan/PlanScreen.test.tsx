@@ -64,6 +64,20 @@ describe('completing', () => {
     ]);
   });
 
+  test('an item unlinked by mistake from a saved record can be linked again', async () => {
+    await openPlan({ Fox: '2027-03-10' });
+    await pressControl(/^Fox,/);
+    await pressControl('Save record');
+    await pressControl('Month', 'tab');
+    await pressControl(/^Fox,.*done/);
+    await pressControl('Edit record');
+    await pressControl('Unlink the planned item');
+
+    await pressControl('Link a planned item');
+
+    expect(await screen.findByRole('radio', { name: /Fox/ })).toBeOnTheScreen();
+  });
+
   test('moving a record to a sibling reopens its item', async () => {
     const app = await openPlan({ Fox: '2027-03-10' }, {});
     await pressControl(/^Fox,/);
