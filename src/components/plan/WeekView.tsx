@@ -12,7 +12,7 @@ import { selectPlanIndex } from '../../store/planSelectors';
 import { Toolbar } from '../ui/Screen';
 import { PlanChildFilter } from './ChildFilter';
 import type { DateSelectionProps } from './DayCell';
-import { EmptyWeekBanner } from './EmptyWeekBanner';
+import { EmptyWeekPrompt } from './EmptyWeekPrompt';
 import { DraggedCard } from './WeekCard';
 import { WeekColumn } from './WeekColumn';
 import { WeekStrip } from './WeekStrip';
@@ -74,7 +74,7 @@ export function WeekView({ selectedDate, onSelectDate }: DateSelectionProps) {
           selectedDate={selectedDate}
           onSelectDate={selectDate}
         />
-        {days.every((day) => day.entries.length === 0) && <EmptyWeekBanner date={selectedDate} />}
+        {days.every((day) => day.entries.length === 0) && <EmptyWeekPrompt date={selectedDate} />}
       </Toolbar>
       <Animated.ScrollView
         ref={columnsRef}

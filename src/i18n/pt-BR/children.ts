@@ -25,7 +25,7 @@ export const children: typeof english.children = {
     learningStyle: 'Jeito de aprender',
     learningStylePlaceholder: 'O que mais ajuda esta criança a aprender?',
     consent:
-      'Ao salvar, você confirma que é mãe, pai ou responsável por esta criança e autoriza o Candeia a guardar estes dados. Outros membros nunca os veem.',
+      'Ao salvar, você confirma que é mãe, pai ou responsável por esta criança e autoriza o Candeia a guardar estes dados em sigilo.',
   },
   delete: {
     action: 'Excluir criança',

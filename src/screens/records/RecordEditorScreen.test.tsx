@@ -106,6 +106,17 @@ test('a discarded draft is not restored', async () => {
   expect(await screen.findByText('Your year starts here')).toBeOnTheScreen();
 });
 
+test('Save waits for a photo that is still being prepared', async () => {
+  const app = await createFamilyApp();
+  app.services.photoPicker.pickPhoto = () => new Promise(() => {});
+  renderApp(app);
+  await fillNewRecord();
+
+  await pressControl('Take a photo');
+
+  expect(screen.getByRole('button', { name: 'Save record' })).toBeDisabled();
+});
+
 test('a denied camera offers the gallery', async () => {
   const app = await createFamilyApp();
   const { photoPicker } = app.services;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DraftWithAssistantLink } from '../../components/assistant/DraftWithAssistantLink';
@@ -29,6 +30,7 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
   const saveRecord = useSaveRecord();
   const { draft, form, storeDraft } = useRecordDraft(route.params);
   const { control } = form;
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const isRestored = route.params.restoresDraft === true;
   const allowLeaving = useDiscardGuard(form.formState.isDirty || isRestored);
 
@@ -47,7 +49,14 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
   return (
     <ScrollScreen
       header={<StackHeader isClosable title={t(draft.original ? 'records.edit' : 'records.new')} />}
-      footer={<Button label={t('records.form.save')} onPress={submit} isLoading={isSubmitting} />}
+      footer={
+        <Button
+          label={t('records.form.save')}
+          onPress={submit}
+          isLoading={isSubmitting}
+          isDisabled={isPickingPhoto}
+        />
+      }
     >
       {isRestored && <Banner tone="primary" icon="refresh" message={t('records.form.restored')} />}
       <PlanLinkField form={form} />
@@ -83,6 +92,7 @@ export function RecordEditorScreen({ navigation, route }: ScreenProps<'RecordEdi
             photoPath={field.value}
             onChange={field.onChange}
             onBeforePick={persistDraft}
+            onPickingChange={setIsPickingPhoto}
           />
         )}
       />

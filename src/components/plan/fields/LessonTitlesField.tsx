@@ -22,5 +22,4 @@ export function LessonTitlesField<Values extends FieldValues, Output>(
   );
 }
 
-// A long pasted list scrolls inside the field, so that its count stays in view.
-const styles = StyleSheet.create({ input: { minHeight: 180, maxHeight: 220 } });
+const styles = StyleSheet.create({ input: { minHeight: 180 } });

@@ -7,10 +7,10 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectPlanIndex } from '../../store/planSelectors';
 import { Banner } from '../ui/Banner';
-import { TextLink } from '../ui/TextLink';
+import { Button } from '../ui/Button';
 
 /** For a week without items. Offers to copy the week before `date` if that would add any. */
-export function EmptyWeekBanner({ date }: { date: string }) {
+export function EmptyWeekPrompt({ date }: { date: string }) {
   const { t } = useTranslation();
   const today = useToday();
   const index = useAppSelector(selectPlanIndex);
@@ -20,14 +20,15 @@ export function EmptyWeekBanner({ date }: { date: string }) {
   );
   const canCopy = copyPreviousWeek(previousEntries, date, index.periods).length > 0;
 
+  if (!canCopy)
+    return <Banner tone="primary" icon="calendar-outline" message={t('plan.emptyWeek')} />;
   return (
-    <Banner
-      tone="primary"
-      icon="calendar-outline"
-      message={t('plan.emptyWeek')}
-      action={
-        canCopy && <TextLink label={t('plan.tools.copyWeek')} onPress={() => copyWeek(date)} />
-      }
+    <Button
+      isCompact
+      variant="secondary"
+      icon="copy-outline"
+      label={t('plan.tools.copyWeek')}
+      onPress={() => copyWeek(date)}
     />
   );
 }
