@@ -77,6 +77,12 @@ test('each month has one heading', () => {
   expect(html.match(/(?<=<h2>).*?(?=<\/h2>)/g)).toEqual(['February 2027', 'March 2027']);
 });
 
+test('only a long record may span two pages', () => {
+  const html = renderHtml([{ body: 'One line.' }, { body: 'One line.\n'.repeat(16) }]);
+
+  expect(html.match(/(?<=<article class=")\w+/g)).toEqual(['short', 'long']);
+});
+
 test("the document is in the user's language", () => {
   const html = renderHtml([{}], { language: 'pt-BR' });
 

@@ -14,6 +14,10 @@ const LOGO = `<svg viewBox="0 0 100 100">${LOGO_ELEMENTS.join('')}</svg>`;
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 
+const CHARACTERS_PER_LINE = 90;
+/** A longer record may span two pages: kept whole, it could leave half a page blank. */
+const MAX_UNBROKEN_LINE_COUNT = 15;
+
 export interface DocumentResources {
   t: TFunction;
   language: Language;
@@ -26,14 +30,21 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
+function estimateLineCount(text: string): number {
+  return text
+    .split('\n')
+    .reduce((count, line) => count + Math.floor(line.length / CHARACTERS_PER_LINE) + 1, 0);
+}
+
 export function buildBookHtml(book: Book, resources: DocumentResources): string {
   const { t, language, fonts } = resources;
   const articles = book.records.map((record, index) => {
     const heading = startsMonth(book.records, index)
       ? `<h2>${formatDate(record.date, 'monthYear', language)}</h2>`
       : '';
+    const className = estimateLineCount(record.body) > MAX_UNBROKEN_LINE_COUNT ? 'long' : 'short';
     // A heading shares a block with its first record, so that it never ends a page.
-    return `<article>${heading}${renderRecord(record, resources)}</article>`;
+    return `<article class="${className}">${heading}${renderRecord(record, resources)}</article>`;
   });
   return `<!DOCTYPE html>
 <html lang="${language}">

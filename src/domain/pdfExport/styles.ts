@@ -47,7 +47,8 @@ h1, h2, h3, b { font-weight: 600; }
 .track { flex: 1; border-radius: 4pt; background: ${colors.track}; }
 .track div { height: 7pt; min-width: 7pt; border-radius: 4pt; }
 
-article { page-break-inside: avoid; }
+article.short, .photo { page-break-inside: avoid; }
+article.long h2, article.long .metadata, article.long h3 { page-break-after: avoid; }
 article h2 { padding: 18pt 0 5pt; border-bottom: 1.5pt solid ${colors.primary}; font-size: 17pt; color: ${colors.primary}; }
 article:first-child h2 { padding-top: 0; }
 .record { padding: 11pt 0; border-bottom: 0.5pt solid ${colors.border}; }
