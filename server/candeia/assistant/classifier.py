@@ -22,7 +22,9 @@ from candeia.threads import run_in_thread
 EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 NGRAM_LENGTH = 5
 NGRAM_WEIGHT = 0.4
-SMOOTHING = 0.5
+# A pair such as "space race" says more than its two words do.
+PAIR_WEIGHT = 2
+SMOOTHING = 0.3
 # Meals, games and errands are also the setting of lessons, so they count for less.
 OTHER_SUBJECT_WEIGHT = 0.85
 # Bounds the training time, and keeps a large library from outweighing parents' own vocabulary.
@@ -62,8 +64,8 @@ class SubjectClassifier:
         # Centring makes a weight the evidence for one subject against the typical one.
         weights = model.feature_log_prob_ - np.median(model.feature_log_prob_, axis=0)
         weights[self._subjects.index(Subject.OTHER)] *= OTHER_SUBJECT_WEIGHT
-        is_ngram = np.char.startswith(vectorizer.get_feature_names_out().astype(str), "#")
-        self._weights = (weights * vectorizer.idf_ * np.where(is_ngram, NGRAM_WEIGHT, 1)).T
+        feature_weights = [_get_feature_weight(name) for name in vectorizer.get_feature_names_out()]
+        self._weights = (weights * vectorizer.idf_ * feature_weights).T
 
     def predict_subject(self, text: str, language: Language, child_names: list[str]) -> Subject:
         # A child named Rosa or Victoria says nothing about the subject.
@@ -125,10 +127,15 @@ def _collect_library_examples(index: LibraryIndex) -> Iterator[Example]:
                 yield Example(" ".join(sentence.text for sentence in sentences), language, subject)
 
 
+def _get_feature_weight(name: str) -> float:
+    return {"#": NGRAM_WEIGHT, "+": PAIR_WEIGHT}.get(name[0], 1)
+
+
 def _extract_features(text: str, language: Language) -> list[str]:
     all_words = split_content_words(_MEDIUM.sub("", text), language)
     # Pairs keep neutral words, since "first world war" and "tell time" need theirs.
-    pairs = [" ".join(pair) for pair in pairwise(stem_word(word, language) for word in all_words)]
+    all_stems = [stem_word(word, language) for word in all_words]
+    pairs = [f"+{first} {second}" for first, second in pairwise(all_stems)]
     words = [word for word in all_words if word not in _read_neutral_words(language)]
     ngrams = [f"#{ngram}" for word in words for ngram in split_ngrams(word, NGRAM_LENGTH)]
     shapes = [f"<{name}>" for name, pattern in _SHAPES.items() if pattern.search(text)]
