@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from candeia.assistant.coverage import MIN_COVERAGE, measure_coverage
+from candeia.assistant.coverage import measure_coverage, select_relevant_lessons
 from candeia.assistant.queries import Query, build_query
 from candeia.assistant.retrieval import RankedLesson, rank_lessons
 from candeia.assistant.wording import WORDING
@@ -36,10 +36,11 @@ class Passage:
 
 def find_answer_passages(library: OwnedLibrary, question: str) -> list[Passage]:
     """Return passages of owned lessons, the best first; none if no lesson covers the question."""
-    best_coverage, best_passages = MIN_COVERAGE, []
+    best_coverage, best_passages = 0.0, []
     for index, owned_mask in library.owned_masks.items():
         query = build_query(question, index)
         ranking = rank_lessons(index, owned_mask, query)[:MAX_LESSON_COUNT]
+        ranking = select_relevant_lessons(ranking, query)
         coverage = max((measure_coverage(ranked, query) for ranked in ranking), default=0)
         if coverage > best_coverage:
             best_coverage = coverage

@@ -2,10 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
-from functools import cache
 from itertools import pairwise
-from pathlib import Path
 from threading import Lock
 from weakref import WeakKeyDictionary
 
@@ -13,13 +10,13 @@ import numpy as np
 from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.naive_bayes import ComplementNB
 
+from candeia.assistant.vocabulary import Example, read_examples, read_neutral_words
 from candeia.library.index import LibraryIndex
 from candeia.library.terms import split_content_words, split_ngrams, split_words, stem_word
 from candeia.records.models import Subject
 from candeia.schemas import Language
 from candeia.threads import run_in_thread
 
-EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 NGRAM_LENGTH = 5
 NGRAM_WEIGHT = 0.4
 # A pair such as "space race" says more than its two words do.
@@ -42,13 +39,6 @@ _SHAPES = {
     "operation": re.compile(r"\d ?[-+x*/=] ?\d|\d ?%"),
     "year": re.compile(r"\b1[4-9]\d\d\b"),
 }
-
-
-@dataclass(frozen=True)
-class Example:
-    text: str
-    language: Language
-    subject: Subject
 
 
 class SubjectClassifier:
@@ -89,27 +79,10 @@ def load_classifier(index: LibraryIndex) -> SubjectClassifier:
     if index not in _classifiers:
         with _training_lock:
             if index not in _classifiers:
-                examples = [*_read_bundled_examples(), *_collect_library_examples(index)]
+                examples = [example for language in Language for example in read_examples(language)]
+                examples += _collect_library_examples(index)
                 _classifiers[index] = run_in_thread(SubjectClassifier, examples)
     return _classifiers[index]
-
-
-def _read_examples_file(language: Language, name: str) -> str:
-    return (EXAMPLES_DIRECTORY / language / f"{name}.txt").read_text(encoding="utf-8")
-
-
-def _read_bundled_examples() -> Iterator[Example]:
-    """Each line of `LANGUAGE/SUBJECT.txt` is one account, or phrases separated by semicolons."""
-    for language in Language:
-        for subject in Subject:
-            for text in _read_examples_file(language, subject).replace(";", "\n").splitlines():
-                yield Example(text, language, subject)
-
-
-@cache
-def _read_neutral_words(language: Language) -> frozenset[str]:
-    """Words for who, when, where and how it went, which an account of any subject can hold."""
-    return frozenset(split_words(_read_examples_file(language, "neutral")))
 
 
 def _collect_library_examples(index: LibraryIndex) -> Iterator[Example]:
@@ -136,7 +109,7 @@ def _extract_features(text: str, language: Language) -> list[str]:
     # Pairs keep neutral words, since "first world war" and "tell time" need theirs.
     all_stems = [stem_word(word, language) for word in all_words]
     pairs = [f"+{first} {second}" for first, second in pairwise(all_stems)]
-    words = [word for word in all_words if word not in _read_neutral_words(language)]
+    words = [word for word in all_words if word not in read_neutral_words(language)]
     ngrams = [f"#{ngram}" for word in words for ngram in split_ngrams(word, NGRAM_LENGTH)]
     shapes = [f"<{name}>" for name, pattern in _SHAPES.items() if pattern.search(text)]
     stems = [stem_word(word, language) for word in words]

@@ -1,12 +1,19 @@
 """Weights the words of a question by how much they say about its topic."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from difflib import get_close_matches
 from itertools import pairwise
 
 from candeia.library.index import LanguageIndex
-from candeia.library.terms import extract_terms, split_content_words, split_ngrams, stem_word
+from candeia.library.terms import (
+    extract_terms,
+    split_content_words,
+    split_ngrams,
+    split_words,
+    stem_word,
+)
 from candeia.schemas import Language
 
 FRAMING_WEIGHT = 0.2
@@ -27,7 +34,9 @@ _FRAMING_WORDS = {
         difficult hard problem wrong worry worried normal ok okay able seem lesson homeschool home
         exactly actually already yet instead enough whenever during feel frustrated exhausted
         overwhelmed improve difference between example kind type purpose main reason constantly
-        new older younger create build remember 4 5 6 7 8 9 10 11 12 13 14
+        new older younger create build remember 4 5 6 7 8 9 10 11 12 13 14 two three four five six
+        seven eight nine ten eleven twelve himself herself now bad awful terrible guilty experiment
+        worth useful gentle per got everything early quickly tomorrow afterwards
     """,
     Language.PORTUGUESE: """
         ensinar ensino aprender explicar explico ajudar mostrar apresentar começar treinar
@@ -40,18 +49,35 @@ _FRAMING_WORDS = {
         casa lidar exatamente afinal gente bem vez serve existe durante enquanto sinto frustrada
         exausta desanimada novo melhorar diferença exemplo tipo objetivo finalidade utilidade
         principal motivo razão estamos vive hora criar montar lembrar 4 5 6 7 8 9 10 11 12 13 14
+        dois duas três quatro cinco seis sete oito nove dez onze doze sozinho agora ruim péssima
+        culpada experimento útil introduzir fez temos cedo rápido amanhã nenhum
     """,
 }
 FRAMING_TERMS = {
     language: frozenset(extract_terms(words, language))
     for language, words in _FRAMING_WORDS.items()
 }
+# Apart, its words are topics: "valley" and "feather".
+_FRAMING_IDIOM = re.compile(r"\bvale a pena\b", re.IGNORECASE)
+
+_ENGLISH_TEACHING_WORDS = """
+    he she him his her they them son daughter child children kid kids boys girls teenager youngest
+    eldest teach teaching explain study lesson lessons activity experiment
+"""
+_PORTUGUESE_TEACHING_WORDS = """
+    ele ela dele dela eles filho filha filhos filhas criança crianças meninos meninas adolescente
+    caçula ensinar ensino explicar explico estudar lição lições aula aulas atividade experimento
+"""
+_TEACHING_WORDS = {
+    Language.ENGLISH: frozenset(split_words(_ENGLISH_TEACHING_WORDS)),
+    Language.PORTUGUESE: frozenset(split_words(_PORTUGUESE_TEACHING_WORDS)),
+}
 
 
 @dataclass(frozen=True)
 class QueryWord:
-    padded_text: str
-    """With a space on each side, as in `Sentence.folded_text`."""
+    text: str
+    """Without case and accents."""
     ngrams: tuple[str, ...]
     weight: float
 
@@ -65,24 +91,34 @@ class Query:
     unknown_terms: frozenset[str]
     """Topic terms that no lesson holds."""
     term_pairs: frozenset[tuple[str, str]]
+    mentions_teaching: bool
+    """Whether the text refers to a child or a lesson."""
 
     def sum_weights(self, terms: Iterable[str]) -> float:
         return sum(self.term_weights[term] for term in terms)
 
 
 def build_query(text: str, index: LanguageIndex) -> Query:
-    words = [_correct_spelling(word, index) for word in split_content_words(text, index.language)]
+    typed_words = split_content_words(_FRAMING_IDIOM.sub("", text), index.language)
+    words = [_correct_spelling(word, index) for word in typed_words]
     terms = [stem_word(word, index.language) for word in words]
     topic_terms = frozenset(terms) - FRAMING_TERMS[index.language]
     term_weights = {
         term: index.get_idf(term) * (1 if term in topic_terms else FRAMING_WEIGHT) for term in terms
     }
     query_words = {
-        term: QueryWord(f" {word} ", tuple(split_ngrams(word, NGRAM_LENGTH)), term_weights[term])
+        term: QueryWord(word, tuple(split_ngrams(word, NGRAM_LENGTH)), term_weights[term])
         for term, word in zip(terms, words, strict=True)
     }
     unknown_terms = frozenset(term for term in topic_terms if index.count_lessons(term) == 0)
-    return Query(query_words, term_weights, topic_terms, unknown_terms, frozenset(pairwise(terms)))
+    return Query(
+        words=query_words,
+        term_weights=term_weights,
+        topic_terms=topic_terms,
+        unknown_terms=unknown_terms,
+        term_pairs=frozenset(pairwise(terms)),
+        mentions_teaching=not _TEACHING_WORDS[index.language].isdisjoint(split_words(text)),
+    )
 
 
 def _correct_spelling(word: str, index: LanguageIndex) -> str:

@@ -95,6 +95,6 @@ def _score_sentence(sentence: Sentence, query: Query) -> float:
     text = sentence.folded_text
     for word in query.words.values():
         ngram_share = sum(ngram in text for ngram in word.ngrams) / len(word.ngrams)
-        is_exact = word.padded_text in text
+        is_exact = f" {word.text} " in text
         score += word.weight * (NGRAM_WEIGHT * ngram_share + EXACT_WORD_WEIGHT * is_exact)
     return score

@@ -39,6 +39,40 @@ def test_question_that_no_lesson_covers_is_told_so(member):
     assert (reply["citations"], reply["draft"]) == ([], None)
 
 
+def test_school_word_in_a_long_question_finds_its_lesson(member):
+    import_owned_files(member, FILES)
+
+    reply = ask_question(
+        member, "Grandma posted a parcel of seeds from her farm, any project?"
+    ).json
+
+    assert get_cited_titles(reply)[0] == "How seeds grow"
+
+
+def test_everyday_word_in_a_long_question_finds_no_lesson(member):
+    import_owned_files(member, FILES)
+
+    reply = ask_question(member, "Grandma posted a parcel of cups from her farm, any project?").json
+
+    assert reply["citations"] == []
+
+
+def test_two_words_of_a_title_find_its_lesson(member):
+    lesson = build_lesson("She could not reach them.", title="The fox and the grapes")
+    import_owned_files(member, {"a.md": lesson})
+
+    reply = ask_question(member, "Fox and grapes on Monday, forgot to print a quiz, panic!").json
+
+    assert get_cited_titles(reply) == ["The fox and the grapes"]
+
+
+@pytest.mark.parametrize("question", ["What is a quilombo?", "What is a colony?"])
+def test_singular_matches_a_lesson_that_has_the_plural(member, question):
+    import_owned_files(member, {"a.md": build_lesson("The colonies had quilombos.")})
+
+    assert ask_question(member, question).json["text"] == "The colonies had quilombos."
+
+
 def test_reply_is_in_the_language_of_the_question(member):
     reply = ask_question(member, "Como faço para trocar um pneu?").json
 
