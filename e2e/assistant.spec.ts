@@ -74,3 +74,14 @@ test('a lost reply is retried without being counted twice', async ({ page }) => 
   await expect(page.getByTestId('draft-card')).toHaveCount(1);
   await expect(getText(page, '49 requests left today')).toBeVisible();
 });
+
+test('an answer longer than the screen is shown from its start', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, await createLibraryMember());
+  await pressButton(page, 'Open assistant');
+  await openTab(page, 'Question');
+
+  await pressButton(page, 'How do I teach fractions?');
+
+  await expect(page.getByText(/^Teach fractions first/)).toBeInViewport({ ratio: 0.9 });
+});

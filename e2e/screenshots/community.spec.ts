@@ -1,17 +1,8 @@
 import { API_URL, createMember, getSeedMember } from '../support/api';
 import { choosePhoto, expect, getField, openApp, openTab, pressButton, test } from '../support/app';
-import {
-  createPost,
-  getCard,
-  openCommunity,
-  openMessages,
-  openNotifications,
-  pressInCard,
-  reportPost,
-} from '../support/community';
+import { createPost, getCard, openCommunity, pressInCard, reportPost } from '../support/community';
 import { pressCard, sendMessage } from '../support/library';
 import { getRecordCard } from '../support/records';
-import { openMoreRow } from '../support/staff';
 import { captureScreen } from './capture';
 import {
   captureDialog,
@@ -51,29 +42,6 @@ test('groups and a thread', async ({ page }) => {
   await captureScreen(page, 'question-editor');
 });
 
-test('notifications, messages and achievements', async ({ page }) => {
-  await openCommunity(page, await getSeedMember('member'));
-  await openNotifications(page);
-  await captureScreen(page, 'notifications');
-  await pressButton(page, 'Back');
-  await openMessages(page);
-  await captureScreen(page, 'conversations');
-  await getCard(page, 'conversation', 'Helena Lima').click();
-  await captureScreen(page, 'conversation');
-  await page.context().setOffline(true);
-  await getField(page, 'Message').fill('Will do. See you there!');
-  await pressButton(page, 'Send');
-  await captureScreen(page, 'conversation-offline');
-  await getCard(page, 'message', 'Will do').click();
-  await captureScreen(page, 'message-menu');
-  await pressButton(page, 'Delete message');
-  await page.context().setOffline(false);
-  await pressButton(page, 'Back');
-  await openTab(page, 'More');
-  await page.getByRole('button', { name: /^Achievements/ }).click();
-  await captureScreen(page, 'achievements');
-});
-
 test('community of a new member', async ({ page }) => {
   const member = await createMember();
   await openCommunity(page, member);
@@ -92,22 +60,6 @@ test('community of a new member', async ({ page }) => {
   await captureScreen(page, 'post-hidden');
 });
 
-test('a new conversation, a block and the blocked list', async ({ page }) => {
-  await openCommunity(page, await createMember());
-  await pressInCard(getCard(page, 'post', 'Fractions finally clicked'), 'Marina Costa');
-  await pressButton(page, 'Message');
-  await captureScreen(page, 'conversation-new');
-  await pressButton(page, 'More options');
-  await page.getByRole('button', { name: 'Block Marina Costa' }).click();
-  await captureScreen(page, 'block');
-  await pressButton(page, 'Block');
-  await openMessages(page);
-  await pressButton(page, 'Blocked members');
-  await captureScreen(page, 'blocked-members');
-  await pressButton(page, 'Unblock');
-  await captureScreen(page, 'blocked-members-empty');
-});
-
 test('sharing a record', async ({ page }) => {
   await openApp(page, await getSeedMember('member'));
   await getRecordCard(page, 'The beans sprouted').click();
@@ -118,7 +70,7 @@ test('sharing a record', async ({ page }) => {
 test('feed states', async ({ page }) => {
   const member = await createMember();
   await captureLoadStates(page, 'feed', '/posts', () => openCommunity(page, member));
-  await expect(page.getByTestId('post').first()).toBeVisible();
+  await expect(getCard(page, 'post', 'Fractions finally clicked').getByRole('img')).toBeVisible();
   await captureOffline(page, 'feed');
   await page.route(`${API_URL}/posts*`, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
@@ -170,41 +122,4 @@ test('group states', async ({ page }) => {
   );
   await pressInCard(getCard(page, 'group', 'Grammar'), 'Grammar');
   await captureScreen(page, 'group-empty');
-});
-
-test('message and notification states', async ({ page }) => {
-  await openCommunity(page, await createMember());
-  await captureLoadStates(page, 'conversations', '/conversations', () => openMessages(page));
-  await captureScreen(page, 'conversations-empty');
-  await captureLoadStates(page, 'notifications', '/notifications', () => openNotifications(page));
-  await captureScreen(page, 'notifications-empty');
-});
-
-test('profile and conversation states', async ({ page }) => {
-  const [member, author] = await Promise.all([
-    createMember(),
-    createMember({ displayName: 'Rita Alves' }),
-  ]);
-  const post = await createPost(author, 'Who else is reading Monteiro Lobato?');
-  await openCommunity(page, member);
-  await captureLoadStates(page, 'member-profile', '/members/[^/]+', () =>
-    pressInCard(getCard(page, 'post', post.text), 'Rita Alves'),
-  );
-  await captureLoadStates(page, 'conversation', '/conversations/.+/messages', () =>
-    pressButton(page, 'Message'),
-  );
-  await author.request('PUT', `/members/${member.id}/block`);
-  await sendMessage(page, 'Message', 'We are, one chapter a day.');
-  await captureScreen(page, 'conversation-failed');
-  await pressButton(page, 'More options');
-  await captureScreen(page, 'conversation-menu');
-  await author.request('DELETE', `/posts/${post.id}`);
-});
-
-test('achievement states', async ({ page }) => {
-  const member = await createMember();
-  await captureLoadStates(page, 'achievements', '/achievements', () =>
-    openMoreRow(page, member, /^Achievements/),
-  );
-  await captureScreen(page, 'achievements-none');
 });

@@ -9,6 +9,7 @@ test('finding a villa', async ({ page }) => {
   await openVillas(page, await getSeedMember('member'));
   await expect(getVillaCard(page, 'Villa Sabiá')).toBeVisible();
   await captureScreen(page, 'villas');
+  await captureOffline(page, 'villas');
   await getVillaCard(page, 'Ipê Amarelo').click();
   await captureScreen(page, 'villa-member');
   await pressButton(page, 'Back');
@@ -55,7 +56,6 @@ test('villa states', async ({ page }) => {
   const member = await getSeedMember('member');
   await captureLoadStates(page, 'villas', '/villas', () => openVillas(page, member));
   await expect(getVillaCard(page, 'Ipê Amarelo')).toBeVisible();
-  await captureOffline(page, 'villas');
   await captureLoadStates(page, 'villa', '/villas/.+', () =>
     getVillaCard(page, 'Ipê Amarelo').click(),
   );

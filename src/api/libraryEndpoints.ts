@@ -7,6 +7,7 @@ export const libraryApi = generatedApi.injectEndpoints({
     loadLibraryCatalog: build.query<LibraryItem[], void>({
       queryFn: (_argument, _api, _options, sendQuery) =>
         loadAllPages<LibraryItem>('/library/items', sendQuery),
+      providesTags: ['library'],
     }),
   }),
 });

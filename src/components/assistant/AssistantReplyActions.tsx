@@ -26,7 +26,6 @@ export function AssistantReplyActions(props: AssistantReplyActionsProps) {
         <Button
           isCompact
           variant="secondary"
-          icon="people-outline"
           style={styles.button}
           label={t('community.askGroup')}
           onPress={() => navigation.navigate('PostEditor', { kind: 'question', text })}

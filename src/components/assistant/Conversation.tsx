@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/layout';
 import type { AssistantExchange, AssistantMode } from '../../generated/api';
 import type { AssistantChat } from '../../hooks/assistant/useAssistantChat';
@@ -25,6 +25,7 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
   const { t } = useTranslation();
   const { history, exchanges, pendingText } = chat;
   const listRef = useRef<FlatList<AssistantExchange>>(null);
+  const awaitsReplyRef = useRef(false);
   const remainingCount = useAppSelector((state) => state.assistant.remainingRequestCount);
   const unusedPrompts = useSuggestedPrompts(mode).filter(
     (prompt) => !exchanges.some(({ requestText }) => requestText === prompt),
@@ -34,8 +35,18 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
   const offersPrompts = isLastUnanswered && pendingText === undefined && unusedPrompts.length > 0;
 
   useEffect(() => {
-    if (pendingText) listRef.current?.scrollToOffset({ offset: 0 });
+    if (!pendingText) return;
+    awaitsReplyRef.current = true;
+    listRef.current?.scrollToOffset({ offset: 0 });
   }, [pendingText]);
+
+  /** A reply that is taller than the list would otherwise open at its last line. */
+  function revealReplyStart() {
+    if (!awaitsReplyRef.current) return;
+    awaitsReplyRef.current = false;
+    // The list has measured the new row by the next frame.
+    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index: 0, viewPosition: 1 }));
+  }
 
   /** A question is sent as it is. An opening of an account is left for the member to finish. */
   function choosePrompt(prompt: string) {
@@ -91,7 +102,12 @@ export function Conversation({ mode, chat, fillsEditor }: ConversationProps) {
       ref={listRef}
       data={exchanges}
       keyExtractor={(exchange) => exchange.messageId}
-      renderItem={({ item }) => <Exchange exchange={item} fillsEditor={fillsEditor} />}
+      renderItem={({ item, index }) => (
+        <View onLayout={() => index === 0 && revealReplyStart()}>
+          <Exchange exchange={item} fillsEditor={fillsEditor} />
+        </View>
+      )}
+      onScrollToIndexFailed={() => listRef.current?.scrollToOffset({ offset: 0 })}
       ListHeaderComponent={newestContent}
       ListFooterComponent={
         history.hasNextPage ? (

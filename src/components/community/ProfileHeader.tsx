@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { spacing } from '../../config/layout';
+import { radii, sizes, spacing } from '../../config/layout';
 import { useOpenConversationMutation, type MemberSummary } from '../../generated/api';
 import { useBlockMember } from '../../hooks/moderation/useBlockMember';
 import { useAction } from '../../hooks/useAction';
@@ -12,10 +12,13 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { getMemberName } from './memberText';
+
+const AVATAR_SIZE = 76;
 
 const ROLE_APPEARANCES = {
   member: { icon: 'person', tone: 'other' },
@@ -41,7 +44,7 @@ export function ProfileHeader({ member }: { member: MemberSummary }) {
   return (
     <Card style={styles.card}>
       <Column align="center" gap={6}>
-        <Avatar name={member.displayName} size={76} />
+        <Avatar name={member.displayName} size={AVATAR_SIZE} />
         <Text role="heading" variant="heading" isCentered>
           {getMemberName(member, t)}
         </Text>
@@ -83,6 +86,19 @@ export function ProfileHeader({ member }: { member: MemberSummary }) {
           />
         </Row>
       )}
+    </Card>
+  );
+}
+
+export function ProfileSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Column align="center">
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.round} />
+        <Skeleton width="50%" height={20} />
+        <Skeleton width="30%" />
+      </Column>
+      <Skeleton height={sizes.touchTarget} />
     </Card>
   );
 }

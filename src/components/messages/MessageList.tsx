@@ -73,6 +73,7 @@ export function MessageList({ conversationId }: { conversationId: string }) {
         initialNumToRender={20}
         onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
         ListFooterComponent={renderOlderStatus()}
+        tabIndex={0}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
@@ -98,6 +99,6 @@ function MessageSkeleton() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: 4 },
-  placeholder: { flexGrow: 1 },
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   skeleton: { padding: spacing.gutter },
 });

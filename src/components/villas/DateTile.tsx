@@ -31,7 +31,8 @@ const useStyles = createStyles((colors) => ({
   tile: {
     minWidth: 50,
     minHeight: 52,
-    padding: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,

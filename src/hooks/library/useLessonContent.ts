@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { classifyFailure } from '../../api/failures';
+import { libraryApi } from '../../api/libraryEndpoints';
 import { logError } from '../../domain/failures';
 import type { LessonContent, LibraryItem } from '../../generated/api';
 import { markLessonRead } from '../../store/librarySlice';
@@ -34,6 +35,7 @@ export function useLessonContent(item: LibraryItem) {
         libraryStore.saveLesson(content, 'images').catch(logError);
       } catch (error) {
         const isRemoved = classifyFailure(error).status === 404;
+        if (isRemoved) dispatch(libraryApi.util.invalidateTags(['library']));
         if (isCurrent) setState((shown) => (shown.content && !isRemoved ? shown : { error }));
       }
     }

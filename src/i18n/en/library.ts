@@ -8,7 +8,7 @@ export const library = {
   lessonCount_other: '{{count}}\u00a0lessons',
   readProgress_one: '{{readCount}} of {{count}} lesson read',
   readProgress_other: '{{readCount}} of {{count}} lessons read',
-  lessonNumber: 'Lesson {{number}}',
+  lessonNumber: 'Lesson\u00a0{{number}}',
   lessonPosition: 'Lesson {{number}} of {{total}}',
   continueReading: 'Continue reading',
   startReading: 'Start reading',

@@ -6,7 +6,7 @@ export const achievements: typeof english.achievements = {
   summary: '{{earned}} de {{total}} medalhas',
   progress: '{{progress}} de {{target}}',
   stepProgress: '{{progress}} de {{target}} etapas',
-  earnedOn: 'Ganha em {{date}}',
+  earnedOn: 'Em {{date}}',
   unlocked: 'Você ganhou uma medalha',
   badges: {
     first_record: {

@@ -4,7 +4,7 @@ export const community: typeof english.community = {
   unnamedMember: 'Membro do Candeia',
   shareRecord: 'Compartilhar com a comunidade',
   askGroup: 'Perguntar a um grupo',
-  roles: { member: 'Membro', coordinator: 'Coordenação de villa', staff: 'Equipe Candeia' },
+  roles: { member: 'Membro', coordinator: 'Coordenação', staff: 'Equipe Candeia' },
   elapsed: { now: 'Agora', minutes: '{{amount}} min', hours: '{{amount}} h' },
   feed: {
     title: 'Mural',
@@ -12,7 +12,7 @@ export const community: typeof english.community = {
     empty: {
       title: 'Nenhuma publicação ainda',
       message: 'Conte uma conquista, um dia difícil ou uma atividade que deu certo.',
-      action: 'Escrever uma publicação',
+      action: 'Nova publicação',
     },
   },
   post: {

@@ -10,7 +10,7 @@ export const library: typeof english.library = {
   lessonCount_other: '{{count}}\u00a0lições',
   readProgress_one: '{{readCount}} de {{count}} lição lida',
   readProgress_other: '{{readCount}} de {{count}} lições lidas',
-  lessonNumber: 'Lição {{number}}',
+  lessonNumber: 'Lição\u00a0{{number}}',
   lessonPosition: 'Lição {{number}} de {{total}}',
   continueReading: 'Continuar lendo',
   startReading: 'Comece por aqui',

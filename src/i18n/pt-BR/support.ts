@@ -26,7 +26,7 @@ export const support: typeof english.support = {
       'Fale com a equipe da editora sobre sua conta, a assinatura, os materiais ou o aplicativo.',
   },
   close: {
-    action: 'Encerrar chamado',
+    action: 'Encerrar',
     title: 'Encerrar este chamado?',
     message: 'Ele ainda poderá ser lido, mas ninguém poderá responder.',
     confirm: 'Sim, encerrar',

@@ -25,7 +25,7 @@ export const villas: typeof english.villas = {
     denied: 'A localização está desativada para o Candeia, então buscamos pela sua cidade.',
     unavailable: 'Não encontramos sua localização, então buscamos pela sua cidade.',
     allow: 'Permitir',
-    use: 'Usar minha localização',
+    use: 'Usar localização',
     openSettings: 'Ajustes',
   },
   noRegion: {

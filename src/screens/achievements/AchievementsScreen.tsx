@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AchievementCard } from '../../components/achievements/AchievementCard';
+import {
+  AchievementCard,
+  AchievementSkeleton,
+} from '../../components/achievements/AchievementCard';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { ErrorState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
@@ -23,11 +26,7 @@ export function AchievementsScreen() {
   function renderContent() {
     if (data) return <AchievementGrid achievements={data.items} />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return (
-      <SkeletonList>
-        <Skeleton height={150} radius={radii.card} />
-      </SkeletonList>
-    );
+    return <AchievementGridSkeleton />;
   }
 
   return (
@@ -63,6 +62,20 @@ function AchievementGrid({ achievements }: { achievements: Achievement[] }) {
           ))}
         </Row>
       ))}
+    </>
+  );
+}
+
+function AchievementGridSkeleton() {
+  return (
+    <>
+      <Skeleton height={98} radius={radii.card} />
+      <SkeletonList count={3}>
+        <Row gap={spacing.gap}>
+          <AchievementSkeleton />
+          <AchievementSkeleton />
+        </Row>
+      </SkeletonList>
     </>
   );
 }

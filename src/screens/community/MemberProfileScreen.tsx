@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { classifyFailure } from '../../api/failures';
 import { PostSkeleton } from '../../components/community/PostCard';
 import { PostList } from '../../components/community/PostList';
-import { ProfileHeader } from '../../components/community/ProfileHeader';
+import { ProfileHeader, ProfileSkeleton } from '../../components/community/ProfileHeader';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { ErrorState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
 import { Screen, ScrollScreen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SkeletonList } from '../../components/ui/Skeleton';
+import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useGetMemberQuery } from '../../generated/api';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,8 +27,11 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <SkeletonList count={3}>
-            <PostSkeleton />
+          <SkeletonList count={1}>
+            <Column>
+              <ProfileSkeleton />
+              <PostSkeleton />
+            </Column>
           </SkeletonList>
         )}
       </ScrollScreen>

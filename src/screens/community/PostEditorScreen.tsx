@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GroupField } from '../../components/community/GroupField';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
@@ -81,7 +82,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
         lengthLimit={MAX_POST_LENGTH}
         autoFocus={route.params.text === undefined}
         multiline
-        style={{ minHeight: 168 }}
+        style={styles.input}
       />
       <Controller
         control={control}
@@ -107,3 +108,6 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
     </ScrollScreen>
   );
 }
+
+// The maximum keeps the length counter and an error in view under a long text.
+const styles = StyleSheet.create({ input: { minHeight: 168, maxHeight: 280 } });

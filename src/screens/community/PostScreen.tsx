@@ -68,6 +68,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
         query={{ ...comments, refetch: refetchThread }}
         getKey={({ id }) => id}
         bottomPadding={0}
+        skeleton={<PostSkeleton />}
         header={
           <>
             <OfflineBanner />

@@ -101,3 +101,18 @@ test('an interrupted download resumes with the lessons that it lacks', async () 
   expect(await screen.findByText('Module downloaded')).toBeOnTheScreen();
   expect(app.api.findRequests(`GET ${ROOTS.contentPath}`)).toHaveLength(1);
 });
+
+test('a lesson that turns out to be revoked leaves the catalog', async () => {
+  const app = await createLibraryApp();
+  renderApp(app);
+  await pressControl('Library', 'tab');
+  await screen.findByText('1 module · 2 lessons');
+  serveCatalog(app.api, [SEEDS]);
+  app.api.failRoute(`GET ${ROOTS.contentPath}`, 404, 'not_found');
+
+  await pressControl(/Start reading/);
+  await screen.findByText('This is no longer available');
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 module · 1 lesson')).toBeOnTheScreen();
+});

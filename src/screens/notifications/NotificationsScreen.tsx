@@ -37,24 +37,26 @@ export function NotificationsScreen() {
         query={query}
         getKey={({ id }) => id}
         header={
-          <>
-            <OfflineBanner />
-            {count > 0 && (
-              <View style={styles.summary}>
-                <SectionLabel
-                  label={t('notifications.unreadCount', { count })}
-                  accessory={
-                    <TextLink
-                      icon="checkmark-done"
-                      label={t('notifications.markAllRead')}
-                      isDisabled={!isOnline || isMarking}
-                      onPress={markAllRead}
-                    />
-                  }
-                />
-              </View>
-            )}
-          </>
+          (!isOnline || count > 0) && (
+            <>
+              <OfflineBanner />
+              {count > 0 && (
+                <View style={styles.summary}>
+                  <SectionLabel
+                    label={t('notifications.unreadCount', { count })}
+                    accessory={
+                      <TextLink
+                        icon="checkmark-done"
+                        label={t('notifications.markAllRead')}
+                        isDisabled={!isOnline || isMarking}
+                        onPress={markAllRead}
+                      />
+                    }
+                  />
+                </View>
+              )}
+            </>
+          )
         }
         renderItem={(notification) => (
           <Card testID="notification" style={styles.card} onPress={() => openTarget(notification)}>
