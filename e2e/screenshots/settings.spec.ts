@@ -50,6 +50,7 @@ test('server pages', async ({ page }) => {
 
 test('the More tab', async ({ page }) => {
   for (const [member, name] of [
+    [await getSeedMember('member'), 'more'],
     [await getSeedMember('staff'), 'more-staff'],
     [await createMember({ displayName: undefined }), 'more-new-member'],
   ]) {

@@ -13,5 +13,3 @@ export function LegalLinks() {
     </Row>
   );
 }
-
-export { useOpenLegalDocument };

@@ -23,5 +23,3 @@ export function ProfileFields({ form }: Pick<ReturnType<typeof useProfileForm>, 
     </>
   );
 }
-
-export { useProfileForm };

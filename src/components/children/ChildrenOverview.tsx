@@ -17,8 +17,10 @@ import { TextLink } from '../ui/TextLink';
 import { ChildAvatar } from './ChildAvatar';
 
 const TILE_COUNT = 3;
+/** What fits beside the age on a tile, at 320 points. */
+const MAX_TILE_NAME_LENGTH = 7;
 
-/** The first children for the More tab: tiles, or rows when the text is large. */
+/** The first children for the More tab: tiles, or rows where a tile would cut a name. */
 export function ChildrenOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +29,7 @@ export function ChildrenOverview() {
     items: useAppSelector(selectActiveChildren).slice(0, TILE_COUNT),
     onOpen: (childId) => navigation.navigate('ChildEditor', { childId }),
   };
+  const hasLongName = shown.items.some(({ name }) => name.length > MAX_TILE_NAME_LENGTH);
   return (
     <>
       <SectionLabel
@@ -35,7 +38,7 @@ export function ChildrenOverview() {
           <TextLink label={t('common.seeAll')} onPress={() => navigation.navigate('Children')} />
         }
       />
-      {isLargeText ? <ChildRows {...shown} /> : <ChildTiles {...shown} />}
+      {isLargeText || hasLongName ? <ChildRows {...shown} /> : <ChildTiles {...shown} />}
     </>
   );
 }
@@ -54,14 +57,9 @@ function ChildTiles({ items, onOpen }: ShownChildren) {
       {items.map((child) => (
         <Card key={child.id} onPress={() => onOpen(child.id)} style={styles.tile}>
           <ChildAvatar child={child} size={46} />
-          <Row gap={0} style={styles.name}>
-            <Text variant="control" weight="semibold" numberOfLines={1}>
-              {child.name}
-            </Text>
-            <Text variant="control" weight="semibold" style={styles.age}>
-              , {calculateAge(child.birthDate, today)}
-            </Text>
-          </Row>
+          <Text variant="control" weight="semibold" isCentered numberOfLines={1}>
+            {child.name}, {calculateAge(child.birthDate, today)}
+          </Text>
           <Text
             variant="caption"
             weight="regular"
@@ -108,6 +106,4 @@ function ChildRows({ items, onOpen }: ShownChildren) {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', gap: 3, paddingHorizontal: 2, paddingVertical: 12 },
-  name: { maxWidth: '100%', paddingHorizontal: 4 },
-  age: { flexShrink: 0 },
 });

@@ -37,5 +37,3 @@ export function RegionField<Values extends FieldValues, Output>(
     </View>
   );
 }
-
-export { RegionSheet };

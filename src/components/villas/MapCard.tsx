@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { createStyles } from '../../hooks/useTheme';
 import type { AreaMapProps } from '../../services/map';
 import { Icon } from '../ui/Icon';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -32,10 +32,16 @@ export function MapCard({ caption, ...mapProps }: AreaMapProps & { caption: stri
   );
 }
 
-export function MapSkeleton() {
+/** The map, in a build that has one, above a few cards. */
+export function VillaSkeleton() {
+  const { AreaMap } = useServices();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
-  if (!useServices().AreaMap) return null;
-  return <Skeleton height={height} radius={radii.card} />;
+  return (
+    <>
+      {AreaMap && <Skeleton height={height} radius={radii.card} />}
+      <SkeletonList />
+    </>
+  );
 }
 
 const useStyles = createStyles((colors) => ({

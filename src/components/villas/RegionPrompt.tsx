@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAccountMutation } from '../../generated/api';
 import { useAction } from '../../hooks/useAction';
-import { RegionSheet } from '../regions/RegionField';
+import { RegionSheet } from '../regions/RegionSheet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { VillaIllustration } from './VillaIllustration';

@@ -8,8 +8,8 @@ export const villas = {
   distance: '{{km}} km',
   meetingArea: 'Meeting area',
   families: 'Families',
-  familyCount_one: '{{count}} family',
-  familyCount_other: '{{count}} families',
+  familyCount_one: '{{count}}\u00a0family',
+  familyCount_other: '{{count}}\u00a0families',
   membersOnly: 'The address and the list of families are for members only.',
   relations: {
     pending: 'Request pending',

@@ -10,8 +10,8 @@ export const villas: typeof english.villas = {
   distance: '{{km}} km',
   meetingArea: 'Área dos encontros',
   families: 'Famílias',
-  familyCount_one: '{{count}} família',
-  familyCount_other: '{{count}} famílias',
+  familyCount_one: '{{count}}\u00a0família',
+  familyCount_other: '{{count}}\u00a0famílias',
   membersOnly: 'O endereço e a lista de famílias são só para quem participa.',
   relations: {
     pending: 'Pedido pendente',

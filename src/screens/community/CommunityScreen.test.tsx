@@ -4,7 +4,6 @@ import { ANA, buildPage, buildPost, POST_ID } from '../../../dev/testing/communi
 import { openCommunity, runAndSettle } from '../../../dev/testing/communityScreen';
 import { pressControl, typeText } from '../../../dev/testing/renderApp';
 
-
 test('a like shows at once and rolls back when the request fails', async () => {
   const { api } = await openCommunity();
   let failRequest;
@@ -103,7 +102,17 @@ test('a post that turns out to be removed leaves the feed', async () => {
   expect(await screen.findByText('No posts yet')).toBeVisible();
 });
 
-test('Back asks before discarding a typed post', async () => {
+test('a post cannot be sent while its photo is being prepared', async () => {
+  const { photoPicker } = await openCommunity();
+  photoPicker.pickPhoto = () => new Promise(() => {});
+  await pressControl(/How did today go/);
+
+  await pressControl('Choose a photo');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled());
+});
+
+test('closing the editor asks before discarding a typed post', async () => {
   await openCommunity();
   await pressControl(/How did today go/);
   await typeText('Your post', 'We read all morning.');

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GroupField } from '../../components/community/GroupField';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { Banner, OfflineBanner } from '../../components/ui/Banner';
@@ -29,6 +28,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
   const { flushSlice } = useRuntime();
   const publishPost = usePublishPost();
   const [storedText, storeText] = useTextDraft(`editor:${kind}`);
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const isQuestion = kind === 'question';
   const form = useForm({
     resolver: zodResolver(buildPostSchema(isQuestion)),
@@ -62,7 +62,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
           label={t(`community.editor.${kind}.action`)}
           onPress={submit}
           isLoading={isSubmitting}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isPickingPhoto}
         />
       }
     >
@@ -82,7 +82,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
         lengthLimit={MAX_POST_LENGTH}
         autoFocus={route.params.text === undefined}
         multiline
-        style={styles.input}
+        style={{ minHeight: 168 }}
       />
       <Controller
         control={control}
@@ -93,6 +93,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
               photoPath={field.value}
               onChange={field.onChange}
               onBeforePick={persistText}
+              onPickingChange={setIsPickingPhoto}
             />
             <FieldError code={fieldState.error?.message} />
           </>
@@ -108,6 +109,3 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
     </ScrollScreen>
   );
 }
-
-// The maximum keeps the length counter and an error in view under a long text.
-const styles = StyleSheet.create({ input: { minHeight: 168, maxHeight: 280 } });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ProfileFields, useProfileForm } from '../../components/auth/ProfileFields';
+import { ProfileFields } from '../../components/auth/ProfileFields';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
+import { useProfileForm } from '../../hooks/auth/useProfileForm';
 
 export function ProfileEditorScreen() {
   const { t } = useTranslation();

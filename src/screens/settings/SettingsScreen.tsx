@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenLegalDocument } from '../../components/auth/LegalLinks';
 import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { SyncStatusRow } from '../../components/settings/SyncStatusRow';
 import { Button } from '../../components/ui/Button';
@@ -10,6 +9,7 @@ import { SectionLabel } from '../../components/ui/SectionLabel';
 import { Text } from '../../components/ui/Text';
 import { APP_VERSION } from '../../config/version';
 import { useGetDeletionRequestQuery } from '../../generated/api';
+import { useOpenLegalDocument } from '../../hooks/auth/useOpenLegalDocument';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAccount, useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocationPermission } from '../../hooks/villas/useLocationPermission';

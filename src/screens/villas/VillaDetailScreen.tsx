@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { MapCard } from '../../components/villas/MapCard';
+import { MapCard, VillaSkeleton } from '../../components/villas/MapCard';
 import { MeetingCard } from '../../components/villas/MeetingCard';
 import { MembershipAction } from '../../components/villas/MembershipAction';
 import { RelationTag } from '../../components/villas/RelationTag';
@@ -28,7 +28,11 @@ export function VillaDetailScreen({ navigation, route }: ScreenProps<'VillaDetai
   const [removeMember] = useRemoveVillaMemberMutation();
   const query = useGetVillaQuery({ id: route.params.villaId }, { refetchOnMountOrArgChange: true });
   const villa = query.currentData;
-  if (!villa) return <PendingScreen title={t('villas.detailTitle')} query={query} />;
+  if (!villa) {
+    return (
+      <PendingScreen title={t('villas.detailTitle')} query={query} skeleton={<VillaSkeleton />} />
+    );
+  }
 
   const { id, name, relation, members } = villa;
   const header = <StackHeader title={t('villas.detailTitle')} />;

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/ui/Banner';
 import { StackHeader } from '../../components/ui/Header';
 import { Screen, ScrollScreen } from '../../components/ui/Screen';
-import { SkeletonList } from '../../components/ui/Skeleton';
 import { LocationNotice } from '../../components/villas/LocationNotice';
-import { MapSkeleton } from '../../components/villas/MapCard';
+import { VillaSkeleton } from '../../components/villas/MapCard';
 import { NearbyVillas } from '../../components/villas/NearbyVillas';
 import { RegionPrompt } from '../../components/villas/RegionPrompt';
 import { useAccount } from '../../hooks/useStore';
@@ -22,10 +21,7 @@ export function VillasScreen() {
       <ScrollScreen header={header}>
         <OfflineBanner />
         {status === 'locating' ? (
-          <>
-            <MapSkeleton />
-            <SkeletonList />
-          </>
+          <VillaSkeleton />
         ) : (
           <RegionPrompt onUseLocation={status === 'undetermined' ? changePermission : undefined} />
         )}
