@@ -20,7 +20,11 @@ test('assistant', async ({ page }) => {
   await openTab(page, 'Question');
   await captureScreen(page, 'assistant-question-welcome');
   await pressButton(page, 'How do I teach fractions?');
-  await expect(getText(page, '48 requests left today')).toBeVisible();
+  const quotaLabel = getText(page, '48 requests left today');
+  // A long answer first scrolls to its start. The capture shows its sources.
+  await expect(quotaLabel).toBeVisible();
+  await expect(quotaLabel).not.toBeInViewport();
+  await quotaLabel.scrollIntoViewIfNeeded();
   await captureScreen(page, 'assistant-answer');
   await sendMessage(page, QUESTION_FIELD, 'How do I teach the violin?');
   await expect(getText(page, '47 requests left today')).toBeVisible();
