@@ -21,11 +21,12 @@ test('assistant', async ({ page }) => {
   await captureScreen(page, 'assistant-question-welcome');
   await pressButton(page, 'How do I teach fractions?');
   const quotaLabel = getText(page, '48 requests left today');
-  // A long answer first scrolls to its start. The capture shows its sources.
+  // A long answer first scrolls to its start.
   await expect(quotaLabel).toBeVisible();
   await expect(quotaLabel).not.toBeInViewport();
-  await quotaLabel.scrollIntoViewIfNeeded();
   await captureScreen(page, 'assistant-answer');
+  await quotaLabel.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assistant-answer-sources');
   await sendMessage(page, QUESTION_FIELD, 'How do I teach the violin?');
   await expect(getText(page, '47 requests left today')).toBeVisible();
   await captureScreen(page, 'assistant-no-lesson');

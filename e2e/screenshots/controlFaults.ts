@@ -15,17 +15,24 @@ export function findControlFaults(insets) {
     return document.documentElement;
   }
 
+  /** How far the scroller can move up and down. A chat's list is drawn upside down. */
+  function measureScrollRange(scroller) {
+    const { scrollTop, scrollHeight, clientHeight } = scroller;
+    const range = [scrollTop, scrollHeight - clientHeight - scrollTop];
+    const isInverted = new DOMMatrix(getComputedStyle(scroller).transform).d < 0;
+    return isInverted ? range.reverse() : range;
+  }
+
   return Array.from(document.querySelectorAll(CONTROLS)).flatMap((control) => {
     const { top, bottom, width, height } = control.getBoundingClientRect();
     if (!control.checkVisibility({ opacityProperty: true }) || width === 0) return [];
     if (control.closest('[aria-hidden=true]')) return [];
-    const { scrollTop, scrollHeight, clientHeight } = findScroller(control);
-    const remainingScroll = scrollHeight - clientHeight - scrollTop;
+    const [scrollAbove, scrollBelow] = measureScrollRange(findScroller(control));
     const minHeight = control.role === 'tab' ? MIN_SEGMENT_HEIGHT : MIN_TARGET_SIZE;
     const faults = [
       (Math.ceil(width) < MIN_TARGET_SIZE || Math.ceil(height) < minHeight) && 'too small',
-      Math.ceil(top + scrollTop) < insets.top && 'under the status bar',
-      Math.floor(bottom - remainingScroll) > innerHeight - insets.bottom && 'under the home bar',
+      Math.ceil(top + scrollAbove) < insets.top && 'under the status bar',
+      Math.floor(bottom - scrollBelow) > innerHeight - insets.bottom && 'under the home bar',
     ];
     const name = control.ariaLabel ?? control.textContent.slice(0, 40);
     return faults.filter(Boolean).map((fault) => `${name}: ${fault}`);

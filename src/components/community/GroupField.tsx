@@ -2,9 +2,8 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PostFormValues } from '../../domain/community/posts';
 import { useGroups } from '../../hooks/community/useGroups';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/Field';
-import { Row } from '../ui/Stack';
 import { TextLink } from '../ui/TextLink';
 
 export function GroupField({ control }: { control: Control<PostFormValues> }) {
@@ -21,7 +20,7 @@ export function GroupField({ control }: { control: Control<PostFormValues> }) {
       hint={isMember === false ? t('community.editor.joinsGroup') : undefined}
       errorCode={fieldState.error?.message}
     >
-      <Row wraps style={{ rowGap: 0 }}>
+      <ChipGroup>
         {groups?.map(({ id, name }) => (
           <Chip
             key={id}
@@ -31,7 +30,7 @@ export function GroupField({ control }: { control: Control<PostFormValues> }) {
             onPress={() => field.onChange(id)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }

@@ -6,9 +6,8 @@ import { getQuarterRange, QUARTERS } from '../../domain/pdfExport/book';
 import type { Child } from '../../generated/api';
 import { useToday } from '../../hooks/useToday';
 import { ChildAvatar } from '../children/ChildAvatar';
-import { ChipGroup } from '../ChipGroup';
 import { DateRangeChip } from '../DateRangeChip';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { OptionSheet } from '../ui/OptionSheet';
 
 interface ExportFiltersProps {

@@ -3,8 +3,7 @@ import { usePlanLink } from '../../hooks/plan/usePlanLink';
 import type { RecordForm } from '../../hooks/records/useRecordDraft';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useToday } from '../../hooks/useToday';
-import { ChipGroup } from '../ChipGroup';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 
 /** For an overdue item, dates the record on the planned day or today in one tap. */
 export function CompletionDateChips({ form }: { form: RecordForm }) {

@@ -57,7 +57,7 @@ export function Chip(props: ChipProps) {
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="control" color={color} numberOfLines={1}>
+        <Text variant="control" color={color} numberOfLines={isLargeText ? 2 : 1}>
           {label}
         </Text>
         <CountBadge count={count} isInverted={isSelected} />
@@ -65,6 +65,11 @@ export function Chip(props: ChipProps) {
       </View>
     </Touchable>
   );
+}
+
+/** Chips that wrap, so that every choice is visible. Their touch targets space the lines. */
+export function ChipGroup({ children }: { children: ReactNode }) {
+  return <View style={useStyles().group}>{children}</View>;
 }
 
 /** A line of chips that scrolls to the screen's edges. Its parent has the gutter as padding. */
@@ -111,6 +116,12 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   leading: { marginLeft: -7 },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.smallGap,
+    marginVertical: -TARGET_PADDING,
+  },
   row: {
     flexGrow: 0,
     flexShrink: 0,

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { addYears, parseISO } from 'date-fns';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/ui/Chip';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { DateField } from '../../components/ui/DateField';
 import { Field } from '../../components/ui/Field';
 import { OptionList } from '../../components/ui/OptionSheet';
 import { ServerFormScreen } from '../../components/ui/ServerFormScreen';
-import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { getSchoolYearRange, getYear, toDateString } from '../../domain/dates';
 import { PLAN_STATUSES, planSchema } from '../../domain/staff/forms';
@@ -62,7 +61,7 @@ export function MemberPlanScreen({ route }: ScreenProps<'MemberPlan'>) {
         placeholder={t('staff.plan.noEnd')}
         hint={t('staff.plan.endDateHint')}
       />
-      <Row wraps style={{ rowGap: 0 }}>
+      <ChipGroup>
         {endDatePresets.map(({ name, date }) => (
           <Chip
             key={name}
@@ -72,7 +71,7 @@ export function MemberPlanScreen({ route }: ScreenProps<'MemberPlan'>) {
             }
           />
         ))}
-      </Row>
+      </ChipGroup>
     </ServerFormScreen>
   );
 }

@@ -8,10 +8,11 @@ import { MemberSearch } from '../../components/staff/MemberSearch';
 import { ReportQueue } from '../../components/staff/ReportQueue';
 import { TicketQueue } from '../../components/staff/TicketQueue';
 import { OfflineBanner } from '../../components/ui/Banner';
-import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Chip, ChipGroup, ChipRow } from '../../components/ui/Chip';
 import { StackHeader } from '../../components/ui/Header';
 import { Screen, Toolbar } from '../../components/ui/Screen';
 import { useGetQueueCountsQuery } from '../../generated/api';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const SECTIONS = {
   tickets: TicketQueue,
@@ -30,6 +31,8 @@ export function StaffConsoleScreen() {
   const countsQuery = useGetQueueCountsQuery(undefined, STAFF_QUERY_OPTIONS);
   const counts: Partial<Record<SectionName, number>> = countsQuery.data ?? {};
   const Section = SECTIONS[sectionName];
+  // Wrapped, the chips show every queue's count. At large text they would fill the screen.
+  const SectionChips = useIsLargeText() ? ChipRow : ChipGroup;
 
   function openSection(name: SectionName) {
     setSectionName(name);
@@ -40,7 +43,7 @@ export function StaffConsoleScreen() {
     <Screen header={<StackHeader title={t('staff.title')} />}>
       <Toolbar>
         <OfflineBanner />
-        <ChipRow>
+        <SectionChips>
           {(Object.keys(SECTIONS) as SectionName[]).map((name) => (
             <Chip
               key={name}
@@ -51,7 +54,7 @@ export function StaffConsoleScreen() {
               onPress={() => openSection(name)}
             />
           ))}
-        </ChipRow>
+        </SectionChips>
       </Toolbar>
       <Section />
     </Screen>

@@ -1,7 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { toggleValue } from '../../../domain/arrays';
-import { ChipGroup } from '../../ChipGroup';
-import { Chip } from '../../ui/Chip';
+import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import type { Option } from '../../ui/OptionSheet';
 import type { ControlProps } from '../../ui/TextField';
