@@ -1,4 +1,6 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { unreleasedObjects } from '../../../dev/testing/expoImageManipulator';
 import { photoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker');
@@ -19,6 +21,24 @@ test('a photo is resized to 1600 pixels, as a JPEG at 0.8', async () => {
     format: 'jpeg',
     compress: 0.8,
   });
+});
+
+test('resizing leaves no bitmap in memory', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKED);
+
+  await photoPicker.pickPhoto('gallery');
+
+  expect(unreleasedObjects.size).toBe(0);
+});
+
+test("the picker's full-size copy is deleted", async () => {
+  const pickerCopy = new File(PICKED.assets[0].uri);
+  pickerCopy.create({ intermediates: true });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKED);
+
+  await photoPicker.pickPhoto('gallery');
+
+  expect(pickerCopy.exists).toBe(false);
 });
 
 test('a denied camera is reported, and not opened', async () => {
