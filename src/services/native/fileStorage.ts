@@ -13,7 +13,8 @@ export function createFileStorage(root: Directory): FileStorage {
       const partialFile = new File(root, `${path}.partial`);
       partialFile.create({ intermediates: true, overwrite: true });
       partialFile.write(bytes);
-      await partialFile.move(new File(root, path), { overwrite: true });
+      // Synchronous, because a concurrent write to `path` uses the same partial file.
+      partialFile.moveSync(new File(root, path), { overwrite: true });
     },
     read: async (path) => findFile(path)?.bytes() ?? null,
     getUri: async (path) => findFile(path)?.uri ?? null,
