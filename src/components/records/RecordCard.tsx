@@ -66,7 +66,8 @@ export const RecordCard = memo(function RecordCard({ record, foldedQuery }: Reco
 });
 
 const styles = StyleSheet.create({
-  child: { flexGrow: 1, flexBasis: 48, marginLeft: 2 },
+  // `minWidth`, because Yoga ignores the `flexBasis` of a row's only flexible child.
+  child: { flex: 1, minWidth: 48, marginLeft: 2 },
   wideThumbnail: { height: 140 },
   thumbnail: { width: 84, height: 92 },
 });
