@@ -56,7 +56,12 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   }));
 
   return (
-    <Sheet isOpen title={t(`community.report.titles.${targetType}`)} onClose={closeSheet}>
+    <Sheet
+      isOpen
+      endsWithInput
+      title={t(`community.report.titles.${targetType}`)}
+      onClose={closeSheet}
+    >
       <OfflineBanner message={t('auth.offline')} />
       <Text variant="metadata" color="secondaryText">
         {t('community.report.explanation')}

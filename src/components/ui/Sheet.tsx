@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../config/layout';
@@ -22,12 +22,27 @@ export interface SheetProps {
   onClose: () => void;
 }
 
+interface SheetContentProps {
+  /** Scrolls to the end when the keyboard shrinks the sheet, which iOS does not do by itself. */
+  endsWithInput?: boolean;
+  children: ReactNode;
+}
+
 /** A bottom sheet. It covers toasts, so show a failure inside it or close it first. */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps & { children: ReactNode }) {
+export function Sheet(props: SheetProps & SheetContentProps) {
+  const { isOpen, title, onClose, endsWithInput, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const heightRef = useRef(0);
+
+  function revealEndIfShrunk({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < heightRef.current) scrollViewRef.current?.scrollToEnd({ animated: false });
+    heightRef.current = layout.height;
+  }
+
   if (!isOpen) return null;
   return (
     <Overlay label={title} alignment="flex-end" onClose={onClose}>
@@ -47,6 +62,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps & { child
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={endsWithInput ? revealEndIfShrunk : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

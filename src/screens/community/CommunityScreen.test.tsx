@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/memory/api';
 import { ANA, buildPage, buildPost, POST_ID } from '../../../dev/testing/community';
 import { openCommunity, runAndSettle } from '../../../dev/testing/communityScreen';
@@ -185,6 +186,17 @@ describe('report', () => {
     expect(await screen.findByLabelText('Details (optional)')).toHaveDisplayValue(
       'It shows an address.',
     );
+  });
+
+  test('the details field stays in view when the keyboard shrinks the sheet', async () => {
+    await openCommunity();
+    await openReport();
+    const detailsField = await screen.findByLabelText('Details (optional)');
+    fireEvent(detailsField, 'layout', { nativeEvent: { layout: { height: 560 } } });
+
+    fireEvent(detailsField, 'layout', { nativeEvent: { layout: { height: 380 } } });
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
   });
 
   test('offline, a report cannot be sent', async () => {
