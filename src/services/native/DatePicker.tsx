@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { parseISO } from 'date-fns';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { toDateString } from '../../domain/dates';
@@ -54,8 +54,12 @@ function IosSheet({ title, value, minimumDate, maximumDate, onSelect, onClose }:
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, nextDate) => setDate(nextDate)}
+        style={styles.calendar}
       />
       <Button label={t('common.done')} onPress={confirmDate} />
     </Sheet>
   );
 }
+
+// The calendar sets its own width, which is less than the sheet's.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
