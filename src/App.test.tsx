@@ -83,3 +83,11 @@ test('signing out with an unsent change warns first', async () => {
 
   expect(await screen.findByText('1 change has not synced')).toBeOnTheScreen();
 });
+
+test('VoiceOver reads a tab with its position', async () => {
+  renderApp(await createTestApp());
+
+  const tab = await screen.findByRole('tab', { name: 'Plan' });
+
+  expect(tab).toHaveAccessibilityValue({ text: 'tab, 3 of 5' });
+});

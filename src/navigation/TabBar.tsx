@@ -3,8 +3,8 @@ import type { Route } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
+import { Tab } from '../components/ui/Tab';
 import { Text } from '../components/ui/Text';
-import { Touchable } from '../components/ui/Touchable';
 import { sizes } from '../config/layout';
 import { createStyles } from '../hooks/useTheme';
 import type { TabParamList } from './types';
@@ -35,9 +35,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const color = isSelected ? 'primary' : 'secondaryText';
         const icon = TAB_ICONS[name];
         return (
-          <Touchable
+          <Tab
             key={route.key}
-            role="tab"
+            index={index}
+            tabCount={state.routes.length}
             aria-selected={isSelected}
             aria-label={t(`tabs.${name}`)}
             onPress={() => selectTab(route)}
@@ -53,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {t(`tabs.${name}`)}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { radii, sizes } from '../../config/layout';
 import { createStyles } from '../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { translateErrorCode } from '../../i18n';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -44,12 +45,15 @@ export function Field(props: FieldProps & { counter?: ReactNode; children: React
 }
 
 export function FieldError({ code }: { code: string | undefined }) {
-  if (!code) return null;
+  const message = code ? translateErrorCode(code, 'invalid') : null;
+  useVoiceOverAnnouncement(message);
+  if (message === null) return null;
+  // Without `accessible`, React Native flattens the row, and its live region with it.
   return (
-    <Row role="alert" aria-live="polite" gap={5} align="flex-start">
+    <Row accessible role="alert" aria-live="polite" gap={5} align="flex-start">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="metadata" color="danger">
-        {translateErrorCode(code, 'invalid')}
+        {message}
       </Text>
     </Row>
   );

@@ -3,8 +3,8 @@ import { radii, sizes } from '../../config/layout';
 import { createStyles } from '../../hooks/useTheme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Tab } from './Tab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
 
@@ -18,13 +18,14 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {props.segments.map(({ value, label, icon, count = 0 }) => {
+      {props.segments.map(({ value, label, icon, count = 0 }, index) => {
         const isSelected = value === props.value;
         const color = isSelected ? 'primary' : 'secondaryText';
         return (
-          <Touchable
+          <Tab
             key={value}
-            role="tab"
+            index={index}
+            tabCount={props.segments.length}
             aria-selected={isSelected}
             aria-label={count > 0 ? `${label}, ${count}` : label}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               {label}
             </Text>
             <CountBadge count={count} />
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

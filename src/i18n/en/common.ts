@@ -19,6 +19,7 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   loading: 'Loading',
+  tabPosition: 'tab, {{number}} of {{total}}',
   loadMore: 'Load more',
   loadFailed: 'We couldn’t load this',
   tryAgain: 'Try again',

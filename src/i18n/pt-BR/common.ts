@@ -21,6 +21,7 @@ export const common: typeof english.common = {
   yesterday: 'Ontem',
   tomorrow: 'Amanhã',
   loading: 'Carregando',
+  tabPosition: 'aba, {{number}} de {{total}}',
   loadMore: 'Carregar mais',
   loadFailed: 'Não foi possível carregar',
   tryAgain: 'Tentar de novo',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTestApp, pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 
 async function openSignIn() {
@@ -16,6 +17,18 @@ test('Return in the password field signs in', async () => {
   await act(async () => void fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
 
   expect(await screen.findByText('Your year starts here')).toBeOnTheScreen();
+});
+
+test("VoiceOver speaks a field's error", async () => {
+  await openSignIn();
+  await typeText('Email', 'ana');
+
+  await pressControl('Sign in');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Enter an email such as name@example.com.',
+    { queue: true },
+  );
 });
 
 test('the email field opens the email keypad', async () => {
@@ -42,3 +55,11 @@ test.each(['Create an account', 'Forgot your password?'])(
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ana@example.com');
   },
 );
+
+test("a field's error is a live region that TalkBack can reach", async () => {
+  await openSignIn();
+
+  await pressControl('Sign in');
+
+  expect(await screen.findByRole('alert')).toHaveProp('aria-live', 'polite');
+});

@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { chooseDate, listSynced, openPlan } from '../../../dev/testing/planScreen';
 import { advanceTime, pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 import { summarizeSchoolYear } from '../../domain/records/summary';
@@ -137,6 +138,18 @@ describe('rescheduling', () => {
 
     expect(await screen.findByText('1 step left today')).toBeOnTheScreen();
     expect(await listSynced(app, 'planItems', 'dueDate')).toEqual(['2027-03-10', '2027-03-12']);
+  });
+
+  test('VoiceOver speaks the number of days as it changes', async () => {
+    await openPlan({ One: '2027-03-10' });
+    await openTool('Postpone the plan');
+
+    await pressControl('One day more');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      '2 school days',
+      { queue: true },
+    );
   });
 
   test('3,000 items postponed offline are still postponed after a restart', async () => {

@@ -2,6 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_POSTPONE_DAY_COUNT, type Postponement } from '../../../domain/plan/rescheduling';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { Field, useFieldBoxStyles } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -11,6 +12,8 @@ export function DayCountField({ control }: { control: Control<Postponement> }) {
   const boxStyles = useFieldBoxStyles();
   const { field } = useController({ control, name: 'dayCount' });
   const count = field.value;
+  const countLabel = t('plan.postpone.dayCount', { count });
+  useVoiceOverAnnouncement(countLabel);
   return (
     <Field label={t('plan.postpone.by')}>
       <View style={[boxStyles.box, styles.box]}>
@@ -22,9 +25,12 @@ export function DayCountField({ control }: { control: Control<Postponement> }) {
           isDisabled={count <= 1}
           onPress={() => field.onChange(count - 1)}
         />
-        <Text aria-live="polite" weight="medium" isCentered style={styles.value}>
-          {t('plan.postpone.dayCount', { count })}
-        </Text>
+        {/* A native Text drops `aria-live`. */}
+        <View accessible aria-live="polite" style={styles.value}>
+          <Text weight="medium" isCentered>
+            {countLabel}
+          </Text>
+        </View>
         <IconButton
           isPlain
           color="primary"
