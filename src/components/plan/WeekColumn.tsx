@@ -40,7 +40,8 @@ export function WeekColumn(props: WeekColumnProps) {
           {day.entries.map((entry) => (
             <GestureDetector key={entry.item.id} gesture={createGesture(entry.item.id)}>
               <View collapsable={false} style={styles.slot}>
-                <View style={entry.item.id === draggedItemId && styles.hidden}>
+                {/* Collapsable, it would reparent the touched card when its opacity changes. */}
+                <View collapsable={false} style={entry.item.id === draggedItemId && styles.hidden}>
                   <WeekCard entry={entry} />
                 </View>
               </View>
