@@ -38,6 +38,7 @@ test.each([
       ...tones.flatMap(({ foreground, tint }) => buildPairs([foreground], [...pages, tint])),
       ...buildPairs([colors.onPrimary], [colors.primary, colors.danger]),
       [colors.text, colors.highlight],
+      [colors.primary, colors.selectedSegment],
     ];
 
     expect(findWeakPairs(pairs)).toEqual([]);

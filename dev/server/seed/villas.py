@@ -20,6 +20,26 @@ _VILLAS = (
     ("Villa Sabiá", "davi", "4101903", -23.37, -50.84, "teresa"),
     ("Villa Capibaribe", "julia", "2611606", -8.04, -34.91, ""),
 )
+_DESCRIPTIONS = {
+    "Villa Ipê Amarelo": (
+        "Families with children from 4 to 14. We meet on Saturday mornings for poetry, "
+        "nature study and a shared picnic. Babies and grandparents are welcome.",
+        "Famílias com crianças de 4 a 14 anos. Nos encontramos aos sábados de manhã para "
+        "poesia, estudo da natureza e piquenique. Bebês e avós são bem-vindos.",
+    ),
+    "Villa Araucária": (
+        "A small group that walks, sketches and keeps nature notebooks, rain or shine.",
+        "Um grupo pequeno que caminha, desenha e cuida de cadernos da natureza, com sol ou chuva.",
+    ),
+    "Villa Sabiá": (
+        "For families with older children: recitals, book talks and a play at the end of the year.",
+        "Para famílias com filhos maiores: saraus, conversas sobre livros e teatro no fim do ano.",
+    ),
+    "Villa Capibaribe": (
+        "We are just starting, with mornings by the river for children who are learning to read.",
+        "Estamos começando, com manhãs à beira do rio para crianças em alfabetização.",
+    ),
+}
 
 
 def seed_villas(context: SeedContext) -> None:
@@ -34,12 +54,7 @@ def seed_villas(context: SeedContext) -> None:
             lat=lat,
             lng=lng,
             area_radius_km=10 if index else 5,
-            description=context.choose_text(
-                "Families with children from 4 to 14. We meet on Saturday mornings for poetry, "
-                "nature study and a shared picnic. Babies and grandparents are welcome.",
-                "Famílias com crianças de 4 a 14 anos. Nos encontramos aos sábados de manhã para "
-                "poesia, estudo da natureza e piquenique. Bebês e avós são bem-vindos.",
-            ),
+            description=context.choose_text(*_DESCRIPTIONS[name]),
         )
         db.session.add(villa)
         db.session.flush()

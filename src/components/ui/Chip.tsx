@@ -109,7 +109,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,
     paddingHorizontal: 13,
-    borderRadius: radii.round,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { classifyFailure } from '../../api/failures';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeError } from '../../i18n';
 import { Button } from './Button';
 import { CloudIllustration, SearchIllustration } from './Illustration';
@@ -17,10 +18,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  // At large text the drawing would push the action off the screen.
+  const showsIllustration = !useIsLargeText();
   return (
     <Column justify="center" gap={20} style={styles.container}>
       <Column align="center" gap={10}>
-        {illustration}
+        {showsIllustration && illustration}
         <Text role="heading" variant="heading" isCentered>
           {title}
         </Text>

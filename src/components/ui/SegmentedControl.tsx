@@ -64,5 +64,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 6,
     borderRadius: radii.field - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: colors.cardShadow },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: colors.cardShadow },
 }));

@@ -1,20 +1,14 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, sizes, spacing } from '../../config/layout';
+import { sizes, spacing } from '../../config/layout';
 import { UNDO_TOAST_DURATION_MS } from '../../config/limits';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequiredContext } from '../../hooks/useRuntime';
-import { createStyles } from '../../hooks/useTheme';
+import { IsDarkContext, useTheme } from '../../hooks/useTheme';
 import { describeError } from '../../i18n';
 import { signalSuccess } from './haptics';
-import { Icon } from './Icon';
-import { Column } from './Stack';
-import { Text } from './Text';
-import { TextLink } from './TextLink';
+import { ToastCard } from './ToastCard';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
@@ -41,10 +35,8 @@ export function useToast(): ToastApi {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
   const [toast, setToast] = useState<ToastContent | null>(null);
 
   const api = useMemo<ToastApi>(
@@ -73,51 +65,30 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     toast?.undo?.().catch(api.showError);
   }
 
-  const undoLink = toast?.undo && <TextLink label={t('common.undo')} onPress={undoAction} />;
-
   return (
     <ToastContext value={api}>
       {children}
       {toast && (
         <KeyboardStickyView style={[styles.frame, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
-          <Animated.View
-            role={toast.isError ? 'alert' : 'status'}
-            entering={FadeInDown.duration(160)}
-            style={[styles.toast, !toast.undo && styles.passive]}
-          >
-            <Icon
-              name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-              color={toast.isError ? 'danger' : 'success'}
+          {/* The opposite theme sets it apart from the cards under it. */}
+          <IsDarkContext value={!isDark}>
+            <ToastCard
+              message={toast.message}
+              isError={toast.isError}
+              onUndo={toast.undo && undoAction}
             />
-            <Column fills gap={0}>
-              <Text variant="control">{toast.message}</Text>
-              {isLargeText && undoLink}
-            </Column>
-            {!isLargeText && undoLink}
-          </Animated.View>
+          </IsDarkContext>
         </KeyboardStickyView>
       )}
     </ToastContext>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: spacing.cardPadding,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: colors.raisedShadow,
-  },
-  passive: { pointerEvents: 'none' },
-}));
+});

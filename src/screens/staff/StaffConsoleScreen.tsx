@@ -16,9 +16,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const SECTIONS = {
   tickets: TicketQueue,
-  applications: ApplicationQueue,
   reports: ReportQueue,
   deletions: DeletionQueue,
+  applications: ApplicationQueue,
   members: MemberSearch,
   log: ActionLog,
 };
