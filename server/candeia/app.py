@@ -11,6 +11,7 @@ from flask_openapi3.openapi import OpenAPI
 from sqlalchemy import make_url
 
 from candeia.blueprints import register_blueprints
+from candeia.caching import forbid_caching
 from candeia.config import Settings
 from candeia.database import db
 from candeia.errors import (
@@ -97,5 +98,6 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     JWTManager(app)
     Mail(app)
     register_error_handlers(app)
+    app.after_request(forbid_caching)
     init_sockets(app, services.socket_message_queue_url)
     return app

@@ -15,7 +15,6 @@ def render_page(template_name: str, status: int = 200, **context: object) -> Res
         render_template(template_name, **context),
         status,
         headers={
-            "Cache-Control": "no-store",
             "Content-Security-Policy": (
                 "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; "
                 "form-action 'self'; frame-ancestors 'none'"

@@ -52,7 +52,6 @@ def get_lesson_file(path: LessonFilePath) -> Response:
     response = send_file(
         stored_file, file.media_type, as_attachment=file.kind is LessonFileKind.ATTACHMENT
     )
-    response.headers["Cache-Control"] = "private, no-store"
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response
 

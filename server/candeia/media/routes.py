@@ -34,7 +34,4 @@ def get_media(path: MediaPath, query: MediaQuery) -> Response:
     file = get_photo_file(path.path, query.size)
     if not can_view_photo(get_current_user(), path.path) or not file.is_file():
         raise NotFoundError("media", path.path)
-    response = send_file(file, mimetype="image/jpeg")
-    response.headers["Cache-Control"] = "private, max-age=86400"
-    response.vary.add("Authorization")
-    return response
+    return send_file(file, mimetype="image/jpeg")
