@@ -4,7 +4,6 @@ import { ANA, buildNotification, buildPage, buildPost } from '../../../dev/testi
 import { openCommunity, runAndSettle } from '../../../dev/testing/communityScreen';
 import { advanceTime, pressControl } from '../../../dev/testing/renderApp';
 
-
 test('the push token is stored on the account', async () => {
   const { api } = await openCommunity();
 
