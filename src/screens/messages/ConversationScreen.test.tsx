@@ -9,7 +9,6 @@ import {
 } from '../../../dev/testing/communityScreen';
 import { pressControl } from '../../../dev/testing/renderApp';
 
-
 test('a missed message with an equal sentAt is fetched after a reconnection', async () => {
   const { api, socket } = await openConversation();
 

@@ -5,7 +5,6 @@ import { buildPage, MARINA } from '../../../dev/testing/community';
 import { runAndSettle } from '../../../dev/testing/communityScreen';
 import { createTestApp, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
-
 const COUNTS_ROUTE = 'GET /staff/queue-counts';
 const MEMBER = {
   ...FIXED_USERS.active,
