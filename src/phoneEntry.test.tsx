@@ -36,6 +36,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
 }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('socket.io-client', () => {
   const socket = new Proxy({}, { get: () => () => socket });
