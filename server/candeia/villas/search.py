@@ -70,7 +70,7 @@ _SUMMARIES = select(Bundle[Any]("villa", *_SUMMARY_COLUMNS))
 _NEARBY_SUMMARIES = select(Bundle[Any]("villa", *_SUMMARY_COLUMNS, _DISTANCE_KM)).where(
     VillaRow.status == VillaStatus.ACTIVE,
     VillaRow.coordinator_id.not_in(select_blocked_ids(_VIEWER_ID)),
-    ~exists().where(User.id == VillaRow.coordinator_id, User.suspended_at.is_not(None)),
+    VillaRow.coordinator_id.not_in(select(User.id).where(User.suspended_at.is_not(None))),
     VillaRow.lat.between(bindparam("south"), bindparam("north")),
     VillaRow.lng.between(bindparam("west"), bindparam("east")),
     bindparam("radius_km") >= _DISTANCE_KM,
